@@ -1,0 +1,2 @@
+export type { Services } from './services';
+export { ServicesContext, useServices } from './servicesContext';
