@@ -1,0 +1,62 @@
+// Tests that import neither React Native nor Expo. They run once, without a native preset.
+const NODE_TEST_PATTERNS = [
+  '/src/(domain|utils)/.*\\.test\\.ts$',
+  '/(scripts|bench)/.*\\.test\\.ts$',
+  '\\.node\\.test\\.ts$',
+];
+
+// Dependencies published as ES modules or JSX, in addition to those that jest-expo lists.
+const UNTRANSPILED_PACKAGES = [
+  '@sentry',
+  '@shopify/flash-list',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'github-slugger',
+  'htmlparser2',
+  'lucide-react-native',
+  'marked',
+  'nativewind',
+  'react-error-boundary',
+].join('|');
+
+const ROOTS = ['src', 'dev', 'scripts', 'test'].map((directory) => `<rootDir>/${directory}`);
+
+function createNativeProject(platform) {
+  // `watchPlugins` is a global option, which Jest rejects inside a project.
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [presetIgnorePattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ROOTS,
+    testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: NODE_TEST_PATTERNS,
+    testEnvironment: '<rootDir>/test/nativeEnvironment.js',
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/nativeMocks.js'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.js', ...preset.moduleNameMapper },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      presetIgnorePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES}|`),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+const nodeProject = {
+  displayName: 'node',
+  roots: ROOTS,
+  testRegex: NODE_TEST_PATTERNS,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+  transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${UNTRANSPILED_PACKAGES}))`],
+};
+
+module.exports = {
+  projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
+  // The first render in a test file transpiles React Native's lazily required modules.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,2 @@
+// Replaces stylesheets in Jest, where NativeWind does not compile `className`.
+module.exports = {};
