@@ -1,8 +1,13 @@
+openapi: 3.0.3
+info:
+  title: Patterns, yarns and the stash
+  version: 1.0.0
 paths:
   /patterns:
     get:
       operationId: searchPatterns
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: Search patterns, 20 per page.
       description: >-
         Each filter parameter is named after the `key` of its group in `GET /patterns/filters` and
@@ -11,38 +16,47 @@ paths:
       parameters:
         - name: query
           in: query
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=200' }
           schema: { type: string, maxLength: 200 }
         - name: category
           in: query
           description: Category values, from any level of the tree.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: weight
           in: query
           description: Yarn weight values.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: craft
           in: query
           description: Craft values.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: size
           in: query
           description: Age and fit values.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: price
           in: query
           description: One or both of `free` and `paid`.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: pdf
           in: query
           description: The value `yes` keeps patterns whose PDF Ravelry hosts.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: language
           in: query
           description: Language values.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: needle
           in: query
           description: Hook sizes if crochet is the only selected craft, otherwise needle sizes.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: inLibrary
           in: query
@@ -54,6 +68,7 @@ paths:
             `weight:maxYards` pairs, such as `dk:600`. Keeps patterns of one of these weights whose
             largest size needs at most that weight's `maxYards`. The response has no total, and
             a page can be short or empty although `nextCursor` is set.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=24' }
           schema: { type: array, maxItems: 24, items: { type: string, maxLength: 30 } }
         - name: smallerSizes
           in: query
@@ -73,12 +88,13 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PatternPage' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /patterns/filters:
     get:
       operationId: getPatternFilters
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: List the pattern filter groups in their default order.
       responses:
         '200':
@@ -86,12 +102,13 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/FilterGroupList' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /patterns/{patternId}:
     get:
       operationId: getPattern
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: Get a pattern. The record has no per-member field.
       parameters:
         - name: patternId
@@ -104,12 +121,13 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PatternDetail' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /patterns/{patternId}/yarns:
     get:
       operationId: listSuggestedYarns
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: List a pattern's suggested yarns with `yardsPerSkein` and `thumbUrl` resolved.
       parameters:
         - name: patternId
@@ -122,12 +140,13 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SuggestedYarnList' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /photos/{photoId}/large:
     get:
       operationId: getLargePhoto
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: Get the largest rendition of a Ravelry photo, for zooming.
       parameters:
         - name: photoId
@@ -140,28 +159,33 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/LargePhoto' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /yarns:
     get:
       operationId: searchYarns
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: Search yarns, 20 per page.
       parameters:
         - name: query
           in: query
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=200' }
           schema: { type: string, maxLength: 200 }
         - name: weight
           in: query
           description: Values of the `weight` group in `GET /yarns/filters`.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: fiber
           in: query
           description: Values of the `fiber` group in `GET /yarns/filters`.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=50' }
           schema: { type: array, maxItems: 50, items: { type: string, maxLength: 100 } }
         - name: company
           in: query
           description: Values from `GET /yarns/companies`.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=20,dive,max=100' }
           schema:
             {
               type: array,
@@ -182,12 +206,13 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/YarnPage' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /yarns/filters:
     get:
       operationId: getYarnFilters
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: List the yarn filter groups `weight` and `fiber`.
       responses:
         '200':
@@ -195,16 +220,18 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/FilterGroupList' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /yarns/companies:
     get:
       operationId: searchYarnCompanies
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: Search the values of the yarn filter `company`.
       parameters:
         - name: query
           in: query
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=200' }
           schema: { type: string, maxLength: 200 }
       responses:
         '200':
@@ -212,12 +239,13 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/YarnCompanyList' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /yarns/{yarnId}:
     get:
       operationId: getYarn
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: Get a yarn.
       parameters:
         - name: yarnId
@@ -230,12 +258,13 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/YarnDetail' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /stash:
     get:
       operationId: listStash
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: List the member's whole stash, without used-up and sold yarn.
       responses:
         '200':
@@ -243,17 +272,19 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/StashList' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /stash/details:
     get:
       operationId: listStashDetails
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: Get several stash entries with their unallocated remainder.
       parameters:
         - name: id
           in: query
           required: true
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=20' }
           schema:
             type: array
             minItems: 1
@@ -265,12 +296,13 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/StashDetailList' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
   /stash/{stashEntryId}:
     get:
       operationId: getStashEntry
       tags: [catalog]
+      security: [{ bearerAuth: [] }]
       summary: Get a stash entry with its unallocated remainder. Used-up and sold yarn is not found.
       parameters:
         - name: stashEntryId
@@ -283,7 +315,7 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/StashDetail' }
-        default: { $ref: '#/components/responses/Error' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
 
 components:
   schemas:
@@ -476,7 +508,7 @@ components:
       properties:
         summary: { $ref: '#/components/schemas/PatternSummary' }
         ravelryUrl: { type: string }
-        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        photos: { type: array, items: { $ref: './common.yaml#/components/schemas/Photo' } }
         notes: { type: string, description: 'Markdown; can be empty.' }
         ratingCount: { type: integer }
         difficulty: { type: number, format: double, nullable: true, description: 'From 1 to 10.' }
@@ -562,7 +594,7 @@ components:
       properties:
         summary: { $ref: '#/components/schemas/YarnSummary' }
         ravelryUrl: { type: string }
-        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        photos: { type: array, items: { $ref: './common.yaml#/components/schemas/Photo' } }
         fibers:
           {
             type: array,
@@ -636,7 +668,7 @@ components:
           }
         isAllocated: { type: boolean, description: 'A project uses some of this yarn.' }
         yardsPerSkein: { type: integer, nullable: true }
-        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        photos: { type: array, items: { $ref: './common.yaml#/components/schemas/Photo' } }
         fibers: { type: array, items: { $ref: '#/components/schemas/YarnFiber' } }
         dyeLot: { type: string, nullable: true }
         location: { type: string, nullable: true }
