@@ -1,0 +1,65 @@
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import InfoIcon from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { ToastOptions } from './showToast';
+import { Touchable } from './Touchable';
+
+/** Clears the tab bar and the bottom action bar. */
+const BOTTOM_OFFSET = 88;
+const ANIMATION_DURATION_MS = 180;
+
+const toneIcons = { info: InfoIcon, success: CircleCheckIcon, error: CircleAlertIcon };
+
+function ToastCard({ message, tone = 'info', action }: ToastOptions): ReactElement {
+  return (
+    <View className="min-h-[52px] w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-card bg-inverse py-1 pl-4 pr-2">
+      <Icon icon={toneIcons[tone]} size={20} color="on-inverse" />
+      <AppText variant="secondary" color="on-inverse" className="flex-1 py-2">
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          className="min-h-11 min-w-11 items-center justify-center px-2"
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        >
+          <AppText variant="bodyStrong" color="inverse-accent">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  // The library keeps a hidden toast mounted off screen, where screen readers would still find it.
+  app: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+/** Renders the toasts of `showToast`. Mount it once, after the navigator, inside `ThemeProvider`. */
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  return (
+    <Toast
+      config={toastConfig}
+      type="app"
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
