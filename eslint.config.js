@@ -93,6 +93,11 @@ module.exports = defineConfig([
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
   {
+    // These run in Node, where `process.env` is an object and not inlined.
+    files: ['e2e/**', 'bench/**', 'scripts/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['index.ts', 'src/**'],
     rules: {
       'no-restricted-syntax': [

@@ -6,13 +6,26 @@ const { withNativeWind } = require('nativewind/metro');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // Babel inlines these variables, but Metro's cache key omits them.
+  config.cacheVersion = JSON.stringify(
+    Object.entries(process.env).filter(([name, value]) => name.startsWith('EXPO_PUBLIC_') && value),
+  );
 
-  return withNativeWind(config, {
+  const styledConfig = withNativeWind(config, {
     input: path.join(__dirname, 'src/global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });
+
+  // NativeWind computes this path from the working directory but compares it with paths relative
+  // to `projectRoot`. If they differ, the compiled styles are never registered on a phone.
+  const { transformer } = styledConfig;
+  transformer.cssInterop_outputDirectory = path.relative(
+    projectRoot,
+    transformer.cssInterop_outputDirectory,
+  );
+  return styledConfig;
 }
 
 module.exports = { createMetroConfig };

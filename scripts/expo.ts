@@ -1,0 +1,13 @@
+import { runCommand } from './command';
+
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+
+/** Woolwren uses no hosted Expo service, so the CLI needs no network. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export function runExpoExport(args: string[], environment: Record<string, string> = {}): void {
+  runCommand(process.execPath, [EXPO_CLI_PATH, 'export', ...args], {
+    ...EXPO_ENVIRONMENT,
+    ...environment,
+  });
+}
