@@ -2,8 +2,12 @@ import { runCommand } from './command';
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
-/** Woolwren uses no hosted Expo service, so the CLI needs no network. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** The CLI contacts no hosted service; headless mode also skips the download of React Native DevTools. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 export function runExpoExport(args: string[], environment: Record<string, string> = {}): void {
   runCommand(process.execPath, [EXPO_CLI_PATH, 'export', ...args], {
