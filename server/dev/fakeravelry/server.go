@@ -50,6 +50,7 @@ type Server struct {
 	faults         *faultState
 	uploadedImages map[string][]byte
 	lastID         int
+	accounts       map[*user]*account
 	// Each area is seeded at its first use, so that a test pays only for what it calls.
 	projects func() *projectState
 	boards   func() *boardState
@@ -75,6 +76,10 @@ func New(config Config) (*Server, error) {
 	s.registerOAuthRoutes()
 	s.registerUserRoutes()
 	s.registerImageRoutes()
+	s.registerReferenceRoutes()
+	s.registerPatternRoutes()
+	s.registerYarnRoutes()
+	s.registerStashRoutes()
 	s.registerProjectRoutes()
 	s.registerBoardRoutes()
 	return s, nil
@@ -105,6 +110,7 @@ func (s *Server) Reset() {
 func (s *Server) resetState() {
 	s.oauth = newOAuthState(s.config.TokenLifetime)
 	s.faults = &faultState{}
+	s.accounts = map[*user]*account{}
 	s.uploadedImages = map[string][]byte{}
 	s.projects = sync.OnceValue(s.seedProjects)
 	s.boards = sync.OnceValue(s.seedBoards)
