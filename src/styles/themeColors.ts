@@ -83,7 +83,7 @@ function createLightColors(palette: Palette, hasHigherContrast: boolean): ThemeC
   if (!hasHigherContrast) return colors;
   return {
     ...colors,
-    border: '#a39c98',
+    border: '#b3aca8',
     'border-strong': '#4a4542',
     text: '#000000',
     'text-muted': '#3a3533',
@@ -113,7 +113,7 @@ function createDarkColors(palette: Palette, hasHigherContrast: boolean): ThemeCo
   return {
     ...colors,
     background: '#000000',
-    border: '#6b6460',
+    border: '#5c5652',
     'border-strong': '#c4bdb9',
     text: '#ffffff',
     'text-muted': '#dcd6d3',
