@@ -1,0 +1,68 @@
+package app
+
+import (
+	"fmt"
+	"log/slog"
+	"reflect"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/go-playground/validator/v10"
+
+	"woolwren/server/internal/events"
+	"woolwren/server/internal/httpapi"
+	"woolwren/server/internal/jobs"
+	"woolwren/server/internal/ravelry"
+)
+
+// Config is the server's whole configuration. docs/deployment.md describes each variable.
+type Config struct {
+	HTTPAddress       string     `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress    string     `env:"METRICS_ADDRESS"`
+	PublicURL         string     `env:"PUBLIC_URL,notEmpty" validate:"http_url"`
+	LogLevel          slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	DatabaseURL       string     `env:"DATABASE_URL,notEmpty"`
+	RedisURL          string     `env:"REDIS_URL,notEmpty"`
+	RedisNamespace    string     `env:"REDIS_NAMESPACE" envDefault:"woolwren"`
+	TokenKeys         []string   `env:"TOKEN_KEYS,notEmpty"`
+	AllowedReturnURIs []string   `env:"ALLOWED_RETURN_URIS,notEmpty" validate:"dive,uri"`
+
+	HTTP    httpapi.Config
+	Ravelry ravelry.Config
+	Jobs    jobs.Config
+	Events  events.Config
+
+	Catalog   CatalogConfig
+	Projects  ProjectsConfig
+	Boards    BoardsConfig
+	Library   LibraryConfig
+	Links     LinksConfig
+	Favorites FavoritesConfig
+}
+
+// LoadConfig parses environment. Its error names each missing or invalid variable.
+func LoadConfig(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
+	trimElements(config.AllowedReturnURIs)
+	trimElements(config.HTTP.AllowedOrigins)
+
+	configValidator := validator.New(validator.WithRequiredStructEnabled())
+	configValidator.RegisterTagNameFunc(func(field reflect.StructField) string {
+		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		return name
+	})
+	if err := configValidator.Struct(config); err != nil {
+		return Config{}, fmt.Errorf("invalid configuration: %w", err)
+	}
+	return config, nil
+}
+
+func trimElements(values []string) {
+	for index, value := range values {
+		values[index] = strings.TrimSpace(value)
+	}
+}

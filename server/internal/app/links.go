@@ -1,0 +1,18 @@
+package app
+
+import (
+	"context"
+
+	"woolwren/server/internal/httpapi"
+)
+
+// LinksConfig holds the settings of the links area.
+type LinksConfig struct{}
+
+// linksServices holds what the links area offers to the areas wired after it.
+type linksServices struct{}
+
+func (a *App) wireLinks(context.Context) error {
+	a.handlers.LinksHandler = &httpapi.LinksHandler{}
+	return nil
+}

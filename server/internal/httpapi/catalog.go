@@ -1,0 +1,4 @@
+package httpapi
+
+// CatalogHandler serves the operations of the catalog area.
+type CatalogHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// LinksHandler serves the operations of the links area.
+type LinksHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// ProjectsHandler serves the operations of the projects area.
+type ProjectsHandler struct{}
