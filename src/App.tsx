@@ -1,12 +1,37 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import './global.css';
 
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from '@/components/common/ToastHost';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { SessionProvider } from '@/providers/SessionProvider';
+import { ThemeProvider } from '@/providers/ThemeProvider';
 import { ServicesContext, type Services } from '@/services';
+import { useSettingsStore } from '@/storage/settingsStore';
+
+// RootNavigator hides the splash screen once the fonts and the session are loaded.
+void preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactElement {
+  const { themeName, colorMode, hasHigherContrast } = useSettingsStore();
   return (
     <ServicesContext value={services}>
-      <Text>Woolwren</Text>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <ThemeProvider themeName={themeName} colorMode={colorMode} hasHigherContrast={hasHigherContrast}>
+              <SessionProvider>
+                <RootNavigator />
+              </SessionProvider>
+              <ToastHost />
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     </ServicesContext>
   );
 }

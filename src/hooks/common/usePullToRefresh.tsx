@@ -1,0 +1,33 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { ApiError } from '@/api/errors';
+import { showErrorToast } from '@/components/data/showErrorToast';
+import { useThemeColors } from '@/styles/theme';
+
+/** Returns a `refreshControl` that is active only during a pull, not a background refetch. */
+export function usePullToRefresh(
+  refresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const colors = useThemeColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh(): void {
+    if (!onlineManager.isOnline()) return showErrorToast(new ApiError('network_error'));
+    setIsRefreshing(true);
+    void refresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    refresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        tintColor={colors['text-muted']}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.surface}
+      />
+    )
+  );
+}

@@ -1,0 +1,5 @@
+import type { AppArea } from '../types';
+
+export type LinksParamList = Record<never, never>;
+
+export const linksArea: AppArea = {};
