@@ -23,7 +23,11 @@ export function App({ services }: { services: Services }): ReactElement {
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <ThemeProvider themeName={themeName} colorMode={colorMode} hasHigherContrast={hasHigherContrast}>
+            <ThemeProvider
+              themeName={themeName}
+              colorMode={colorMode}
+              hasHigherContrast={hasHigherContrast}
+            >
               <SessionProvider>
                 <RootNavigator />
               </SessionProvider>

@@ -6,7 +6,9 @@ import { purgeQueryCache } from '@/storage/queryCacheStorage';
 import { openAccountScope, type AccountScope } from './accountScope';
 import type { SessionManager, SessionState } from './sessionManager';
 
-export const useAccountScopeStore = create<{ scope: AccountScope | null }>()(() => ({ scope: null }));
+export const useAccountScopeStore = create<{ scope: AccountScope | null }>()(() => ({
+  scope: null,
+}));
 
 function closeScope(): void {
   useAccountScopeStore.getState().scope?.close();

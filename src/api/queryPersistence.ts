@@ -1,4 +1,9 @@
-import { focusManager, type InfiniteData, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import type { CachedQuery, QueryCacheStorage } from '@/storage/queryCacheStorage';
 

@@ -11,7 +11,8 @@ export interface QueryState<Data = unknown> extends Pick<UseQueryResult, QuerySt
 }
 
 export interface PagedQueryState
-  extends QueryState<{ pages: unknown[] }>,
+  extends
+    QueryState<{ pages: unknown[] }>,
     Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'> {
   fetchNextPage: () => Promise<unknown>;
 }

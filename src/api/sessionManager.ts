@@ -57,7 +57,9 @@ export function createSessionManager(
     currentSession = null;
     pendingExchange = null;
     store.setState(
-      status === 'expired' && account ? { status, account } : { status: 'signedOut', account: null },
+      status === 'expired' && account
+        ? { status, account }
+        : { status: 'signedOut', account: null },
     );
     return storage.write(null);
   }

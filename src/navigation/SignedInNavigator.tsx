@@ -24,7 +24,9 @@ export function SignedInNavigator(): ReactElement {
       <StackNavigator screens={SCREENS} />
       {isReady &&
         isSignedIn &&
-        APP_AREAS.map(({ SignedInEffects }, index) => SignedInEffects && <SignedInEffects key={index} />)}
+        APP_AREAS.map(
+          ({ SignedInEffects }, index) => SignedInEffects && <SignedInEffects key={index} />,
+        )}
     </NavigationContainer>
   );
 }

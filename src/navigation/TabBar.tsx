@@ -75,7 +75,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <AdSlot />
       <View
         className="border-t border-border bg-surface"
-        style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+        style={{
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
       >
         <View role="tablist" className="w-full max-w-content flex-row self-center">
           {state.routes.map((route, index) => (

@@ -9,7 +9,10 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {APP_AREAS.map(({ tab }) => tab && <Tabs.Screen key={tab.name} {...tab} />)}
     </Tabs.Navigator>
   );

@@ -10,4 +10,14 @@ import { yarnsArea } from './areas/yarns';
 import type { AppArea } from './types';
 
 /** Tabs appear in this order. */
-export const APP_AREAS: readonly AppArea[] = [patternsArea, yarnsArea, projectsArea, boardsArea, favoritesArea, libraryArea, countersArea, linksArea, settingsArea];
+export const APP_AREAS: readonly AppArea[] = [
+  patternsArea,
+  yarnsArea,
+  projectsArea,
+  boardsArea,
+  favoritesArea,
+  libraryArea,
+  countersArea,
+  linksArea,
+  settingsArea,
+];

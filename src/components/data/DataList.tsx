@@ -5,7 +5,14 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useCallback, useContext, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useContext,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -78,7 +85,8 @@ export function DataList<Item>({
   const hasRows = rows.length > 0 && (status === 'ready' || status === 'loading');
 
   if (!hasRows) {
-    const placeholder = nextPage.status === 'none' ? emptyState : <NextPageFooter nextPage={nextPage} />;
+    const placeholder =
+      nextPage.status === 'none' ? emptyState : <NextPageFooter nextPage={nextPage} />;
     return (
       <ScrollView
         contentContainerClassName="grow"
@@ -87,7 +95,11 @@ export function DataList<Item>({
         refreshControl={refreshControl}
       >
         {header ? <View className="px-4 pt-3">{header}</View> : null}
-        {query && status !== 'ready' ? <QueryFallback query={query} skeleton={skeleton} /> : placeholder}
+        {query && status !== 'ready' ? (
+          <QueryFallback query={query} skeleton={skeleton} />
+        ) : (
+          placeholder
+        )}
       </ScrollView>
     );
   }

@@ -18,7 +18,11 @@ export function MainTabHeader({
       actions={
         <>
           {actions}
-          <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+          <IconButton
+            icon={SettingsIcon}
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
         </>
       }
       {...headerProps}

@@ -28,7 +28,10 @@ export function AppearanceSection(): ReactElement {
     <>
       <SectionTitle title="Appearance" />
       <Card className="pb-1">
-        <ThemeSwatches value={settings.themeName} onChange={(themeName) => updateSettings({ themeName })} />
+        <ThemeSwatches
+          value={settings.themeName}
+          onChange={(themeName) => updateSettings({ themeName })}
+        />
         <SegmentedControl
           label="Light or dark"
           options={COLOR_MODE_OPTIONS}
@@ -41,7 +44,11 @@ export function AppearanceSection(): ReactElement {
           value={settings.hasHigherContrast}
           onValueChange={(hasHigherContrast) => updateSettings({ hasHigherContrast })}
         />
-        <ListRow title="Units" value={UNIT_LABELS[settings.lengthUnit]} onPress={() => setIsUnitMenuVisible(true)} />
+        <ListRow
+          title="Units"
+          value={UNIT_LABELS[settings.lengthUnit]}
+          onPress={() => setIsUnitMenuVisible(true)}
+        />
       </Card>
       <OptionMenu
         isVisible={isUnitMenuVisible}

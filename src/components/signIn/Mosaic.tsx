@@ -15,7 +15,10 @@ export function Mosaic({ rowCount }: { rowCount: number }): ReactElement {
       {rows.map((images, rowIndex) => (
         <View key={rowIndex} className="flex-row gap-2">
           {images.map((source, columnIndex) => (
-            <View key={columnIndex} className="aspect-square flex-1 overflow-hidden rounded-card bg-border">
+            <View
+              key={columnIndex}
+              className="aspect-square flex-1 overflow-hidden rounded-card bg-border"
+            >
               <Image source={source} accessibilityLabel="" style={{ flex: 1 }} />
             </View>
           ))}

@@ -27,7 +27,12 @@ export function useServerConnection(scope: AccountScope | null): void {
     if (isServerReachable) return refetchFailedQueries(activeScope.queryClient);
 
     const controller = new AbortController();
-    const probe = { method: 'GET', url: `${apiUrl}/healthz`, headers: {}, signal: controller.signal };
+    const probe = {
+      method: 'GET',
+      url: `${apiUrl}/healthz`,
+      headers: {},
+      signal: controller.signal,
+    };
     // `sendRequest` records the outcome in the connection state.
     const timer = setInterval(() => sendRequest(probe).catch(() => undefined), PROBE_INTERVAL_MS);
     return () => {

@@ -16,14 +16,18 @@ const FAILURE_NOTICES: Record<ConsentFailure, SignInNotice> = {
     tone: 'warning',
   },
   denied: {
-    message: 'You didn’t allow access. Woolwren needs it to show your patterns, stash and projects.',
+    message:
+      'You didn’t allow access. Woolwren needs it to show your patterns, stash and projects.',
     tone: 'warning',
   },
   invalidScope: {
     message: 'Ravelry refused the permissions that Woolwren asked for. Please try again later.',
     tone: 'danger',
   },
-  incomplete: { message: 'Ravelry didn’t finish signing you in. Please try again.', tone: 'danger' },
+  incomplete: {
+    message: 'Ravelry didn’t finish signing you in. Please try again.',
+    tone: 'danger',
+  },
 };
 
 const OFFLINE_MESSAGE = 'Needs connection. Check that you’re online and try again.';

@@ -1,7 +1,7 @@
 import type { AppArea } from '../types';
 
 export type FavoritesParamList = {
-Backup: undefined;
+  Backup: undefined;
 };
 
 export const favoritesArea: AppArea = {};

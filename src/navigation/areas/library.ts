@@ -1,8 +1,8 @@
 import type { AppArea } from '../types';
 
 export type LibraryParamList = {
-PatternPdf: { patternId: number; projectId?: number };
-Downloads: undefined;
+  PatternPdf: { patternId: number; projectId?: number };
+  Downloads: undefined;
 };
 
 export const libraryArea: AppArea = {};

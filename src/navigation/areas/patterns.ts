@@ -5,9 +5,9 @@ import type { AppArea } from '../types';
 export type PatternsTabParams = undefined;
 
 export type PatternsParamList = {
-PatternDetail: { patternId: number };
-PatternFilters: undefined;
-PhotoViewer: { photos: { url: string }[]; initialIndex: number };
+  PatternDetail: { patternId: number };
+  PatternFilters: undefined;
+  PhotoViewer: { photos: { url: string }[]; initialIndex: number };
 };
 
 export const patternsArea: AppArea = { tab: { name: 'Patterns', component: PatternsScreen } };

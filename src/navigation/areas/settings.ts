@@ -4,11 +4,12 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import type { AppArea } from '../types';
 
 export type SettingsParamList = {
-Settings: undefined;
-About: undefined;
-Terms: undefined;
-Privacy: undefined;
+  Settings: undefined;
+  About: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };
 
 export const settingsArea: AppArea = {
-screens: { Settings: { component: SettingsScreen }, About: { component: AboutScreen } } };
+  screens: { Settings: { component: SettingsScreen }, About: { component: AboutScreen } },
+};
