@@ -14,7 +14,6 @@ const UNTRANSPILED_PACKAGES = [
   'domhandler',
   'domutils',
   'entities',
-  'github-slugger',
   'htmlparser2',
   'lucide-react-native',
   'marked',
