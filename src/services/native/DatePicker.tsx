@@ -1,6 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import {
   Button,
@@ -14,17 +12,14 @@ import {
   View,
 } from 'react-native';
 
-import type { DatePickerProps } from '../datePicker';
+import { parseCalendarDate, toCalendarDate } from '@/domain/dates';
 
-// `parseISO` and `lightFormat` both use the device's time zone, as the native pickers do.
-function formatCalendarDate(date: Date): string {
-  return lightFormat(date, 'yyyy-MM-dd');
-}
+import type { DatePickerProps } from '../datePicker';
 
 function parseRange(props: DatePickerProps): { minimumDate?: Date; maximumDate?: Date } {
   return {
-    minimumDate: props.minimumDate ? parseISO(props.minimumDate) : undefined,
-    maximumDate: props.maximumDate ? parseISO(props.maximumDate) : undefined,
+    minimumDate: props.minimumDate ? parseCalendarDate(props.minimumDate) : undefined,
+    maximumDate: props.maximumDate ? parseCalendarDate(props.maximumDate) : undefined,
   };
 }
 
@@ -37,12 +32,12 @@ function clampToRange({ value, minimumDate, maximumDate }: DatePickerProps): str
 
 /** Uses the imperative API, because the component resets the dialog when a callback changes. */
 function AndroidDatePicker(props: DatePickerProps): null {
-  const selectDate = useEffectEvent((date: Date) => props.onSelect(formatCalendarDate(date)));
+  const selectDate = useEffectEvent((date: Date) => props.onSelect(toCalendarDate(date)));
   const cancelDialog = useEffectEvent(() => props.onCancel());
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: parseISO(clampToRange(props)),
+      value: parseCalendarDate(clampToRange(props)),
       ...parseRange(props),
       onValueChange: (_event, date) => selectDate(date),
       onDismiss: () => cancelDialog(),
@@ -58,7 +53,7 @@ function AndroidDatePicker(props: DatePickerProps): null {
 }
 
 function IosDatePicker(props: DatePickerProps): ReactElement {
-  const [date, setDate] = useState(() => parseISO(clampToRange(props)));
+  const [date, setDate] = useState(() => parseCalendarDate(clampToRange(props)));
 
   return (
     <Modal
@@ -78,7 +73,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
             <Text role="heading" style={[styles.title, { color: PlatformColor('label') }]}>
               {props.title}
             </Text>
-            <Button title="Done" onPress={() => props.onSelect(formatCalendarDate(date))} />
+            <Button title="Done" onPress={() => props.onSelect(toCalendarDate(date))} />
           </View>
           <DateTimePicker
             mode="date"
