@@ -1,6 +1,8 @@
-import * as Sentry from '@sentry/react-native';
+// The SDK starts an interval on import, which would keep Jest alive with real timers.
+jest.useFakeTimers({ advanceTimers: true });
+const Sentry = require('@sentry/react-native');
 
-import { createCrashReporter } from './crashReporter';
+const { createCrashReporter } = require('./crashReporter');
 
 // The real SDK runs here; only its transport is replaced.
 const DSN = 'https://key@sentry.test/1';
@@ -57,7 +59,6 @@ test('an unhandled error is reported', async () => {
 
   ErrorUtils.getGlobalHandler()(new RangeError('Invalid index'), false);
 
-  await Sentry.flush();
   expect(await flushEvents()).toMatchObject([{ exception: { values: [{ type: 'RangeError' }] } }]);
 });
 
