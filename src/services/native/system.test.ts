@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 
 import { createNativeServices } from '.';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-pdf', () => ({}));
