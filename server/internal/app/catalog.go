@@ -3,16 +3,24 @@ package app
 import (
 	"context"
 
+	"woolwren/server/internal/cache"
+	"woolwren/server/internal/catalog"
 	"woolwren/server/internal/httpapi"
+	"woolwren/server/internal/stash"
 )
 
 // CatalogConfig holds the settings of the catalog area.
 type CatalogConfig struct{}
 
 // catalogServices holds what the catalog area offers to the areas wired after it.
-type catalogServices struct{}
+type catalogServices struct {
+	Service *catalog.Service
+}
 
 func (a *App) wireCatalog(context.Context) error {
-	a.handlers.CatalogHandler = &httpapi.CatalogHandler{}
+	store := &cache.Store{Pool: a.pool, Jobs: a.jobs, Now: a.now, Logger: a.logger}
+	a.scheduleExpiry("catalog_cache", "stored_at", cache.MaxAge)
+	a.catalog.Service = catalog.NewService(a.ravelry, store)
+	a.handlers.CatalogHandler = &httpapi.CatalogHandler{Catalog: a.catalog.Service, Stash: stash.NewService(a.ravelry)}
 	return nil
 }
