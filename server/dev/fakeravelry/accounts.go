@@ -5,19 +5,21 @@ import (
 	"time"
 )
 
-// account holds the library and the queue of one member.
+// account holds the library, the queue and the favorites of one member.
 type account struct {
 	volumes []*volume
 	queue   []*queueEntry
 	// favoritePatterns is ordered newest first.
 	favoritePatterns  []*pattern
-	downloadLinkCount int
+	bookmarks         []*bookmark
+	downloadLinkTimes []time.Time
 }
 
 type volume struct {
-	id        int
-	pattern   *pattern
-	createdAt time.Time
+	isPurchased bool
+	id          int
+	pattern     *pattern
+	createdAt   time.Time
 }
 
 type queueEntry struct {
@@ -52,7 +54,7 @@ func (s *Server) seedAccount(member *user) *account {
 		seeded.favoritePatterns = s.catalog.patterns
 	}
 	for index, p := range owned {
-		seeded.volumes = append(seeded.volumes, &volume{id: member.ID*1000 + index + 1, pattern: p, createdAt: seedTime.AddDate(0, 0, -9*index)})
+		seeded.volumes = append(seeded.volumes, &volume{id: member.ID*1000 + index + 1, pattern: p, isPurchased: true, createdAt: seedTime.AddDate(0, 0, -9*index)})
 	}
 	for index, p := range queued {
 		seeded.queue = append(seeded.queue, &queueEntry{id: member.ID*1000 + index + 501, pattern: p, name: p.Name, createdAt: seedTime.AddDate(0, 0, -index)})
@@ -68,9 +70,11 @@ func (a *account) findVolume(p *pattern) *volume {
 	return findItem(a.volumes, func(v *volume) bool { return v.pattern == p })
 }
 
+const bookmarkIDsPerUser = 10_000
+
 // getFirstBookmarkID returns the id of the member's newest favorite; the others follow in sequence.
 func getFirstBookmarkID(member *user) int {
-	return member.ID*10_000 + 1
+	return member.ID*bookmarkIDsPerUser + 1
 }
 
 func (s *Server) renderPersonalAttributes(viewer *user, p *pattern) object {

@@ -112,7 +112,7 @@ func (s *Server) setDownloadFields(rendered object, viewer *user, p *pattern) {
 		rendered["download_location"] = object{"type": "external", "free": true, "url": rendered["url"]}
 	}
 	if owned := s.getAccount(viewer).findVolume(p); owned != nil {
-		rendered["pdf_in_library"], rendered["volumes_in_library"] = p.hasRavelryPDF(), []int{owned.id}
+		rendered["pdf_in_library"], rendered["volumes_in_library"] = owned.hasDownloads(), []int{owned.id}
 	}
 }
 

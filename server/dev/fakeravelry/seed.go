@@ -28,7 +28,7 @@ func readSeedFile(directory, filename string, target any) error {
 
 // newRandom returns a generator whose sequence depends only on seed.
 func newRandom(seed uint64) *rand.Rand {
-	return rand.New(rand.NewPCG(seed, seed)) //nolint:gosec // Seed data must be reproducible.
+	return rand.New(rand.NewPCG(seed, seed))
 }
 
 func pickItem[T any](random *rand.Rand, items []T) T {

@@ -16,7 +16,7 @@ import (
 // The only registered OAuth client.
 const (
 	ClientID     = "woolwren-dev"
-	ClientSecret = "woolwren-dev-secret" //nolint:gosec // A public development credential.
+	ClientSecret = "woolwren-dev-secret"
 )
 
 // Config holds the settings of a Server.
@@ -49,6 +49,7 @@ type Server struct {
 	oauth          *oauthState
 	faults         *faultState
 	uploadedImages map[string][]byte
+	downloads      Downloads
 	lastID         int
 	accounts       map[*user]*account
 	// Each area is seeded at its first use, so that a test pays only for what it calls.
@@ -80,6 +81,11 @@ func New(config Config) (*Server, error) {
 	s.registerPatternRoutes()
 	s.registerYarnRoutes()
 	s.registerStashRoutes()
+	s.registerLibraryRoutes()
+	s.registerDownloadRoutes()
+	s.registerQueueRoutes()
+	s.registerFavoriteRoutes()
+	s.registerWebRoutes()
 	s.registerProjectRoutes()
 	s.registerBoardRoutes()
 	return s, nil
@@ -110,6 +116,7 @@ func (s *Server) Reset() {
 func (s *Server) resetState() {
 	s.oauth = newOAuthState(s.config.TokenLifetime)
 	s.faults = &faultState{}
+	s.downloads = Downloads{}
 	s.accounts = map[*user]*account{}
 	s.uploadedImages = map[string][]byte{}
 	s.projects = sync.OnceValue(s.seedProjects)

@@ -1,0 +1,45 @@
+package fakeravelry_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"woolwren/server/dev/fakeravelry"
+)
+
+func TestControlFaultAffectsOnlyItsCountOfCalls(t *testing.T) {
+	c := startClient(t, "wren")
+	c.send(http.MethodPost, "/__control/faults", `{"route": "GET /patterns/{patternId}.json", "status": 503, "count": 1}`)
+
+	actual := []int{c.get("/current_user.json").status, c.get("/patterns/101.json").status, c.get("/patterns/101.json").status}
+
+	require.Equal(t, []int{200, 503, 200}, actual)
+}
+
+func TestCommitThenDisconnectAppliesWrite(t *testing.T) {
+	c := startClient(t, "newbie")
+	c.fake.InjectFault(fakeravelry.Fault{Route: "POST /people/{username}/queue/create.json", CommitThenDisconnect: true})
+
+	_, err := c.trySend(http.MethodPost, "/people/newbie/queue/create.json", `{"pattern_id": 101}`)
+
+	require.Error(t, err)
+	require.Equal(t, 1, countResults(c, "/people/newbie/queue/list.json"))
+}
+
+func TestRefuseRefreshFaultAnswersInvalidGrant(t *testing.T) {
+	c := startClient(t, "wren")
+	c.fake.InjectFault(fakeravelry.Fault{RefuseRefresh: true})
+
+	require.ErrorContains(t, refreshToken(c, c.fake.MintToken("wren").RefreshToken), "invalid_grant")
+}
+
+func TestResetRestoresSeedData(t *testing.T) {
+	c := startClient(t, "newbie")
+	require.Equal(t, http.StatusOK, c.send(http.MethodPost, "/people/newbie/queue/create.json", `{"pattern_id": 101}`).status)
+
+	c.fake.Reset()
+
+	require.Zero(t, countResults(c.withToken(c.fake.MintToken("newbie").AccessToken), "/people/newbie/queue/list.json"))
+}
