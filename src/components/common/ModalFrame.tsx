@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClassNames } from '@/styles/mergeClassNames';
 import { useTheme } from '@/styles/theme';
+
+const ENTRANCE_OFFSET = 24;
+const ENTRANCE_DURATION_MS = 160;
 
 interface ModalFrameProps {
   isVisible: boolean;
@@ -17,7 +20,12 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-/** A themed modal with a scrim that closes it, shared by dialogs and sheets. */
+/**
+ * A themed modal with a scrim that closes it, shared by dialogs and sheets.
+ *
+ * It has no native transition: while one modal animates out, iOS refuses to present another, such
+ * as the dialog or picker that a menu option opens.
+ */
 export function ModalFrame({
   isVisible,
   label,
@@ -27,7 +35,6 @@ export function ModalFrame({
 }: ModalFrameProps): ReactElement {
   const { variables } = useTheme();
   const { top } = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       visible={isVisible}
@@ -36,7 +43,7 @@ export function ModalFrame({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType="none"
       onRequestClose={onClose}
     >
       <View className="flex-1" style={variables} onAccessibilityEscape={onClose}>
@@ -44,18 +51,36 @@ export function ModalFrame({
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
-          className="absolute inset-0 bg-scrim"
+          className="absolute inset-0 bg-scrim outline-none"
         />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
-          <View
-            className={mergeClassNames('flex-1 items-center', className)}
-            pointerEvents="box-none"
-            style={{ marginTop: top }}
-          >
-            {children}
-          </View>
+          <EntranceTransition>
+            <View
+              pointerEvents="box-none"
+              className={mergeClassNames('flex-1 items-center', className)}
+              style={{ marginTop: top }}
+            >
+              {children}
+            </View>
+          </EntranceTransition>
         </KeyboardAvoidingView>
       </View>
     </Modal>
+  );
+}
+
+/** Slides its content up on mount. `withTiming` skips the motion when the system reduces it. */
+function EntranceTransition({ children }: { children: ReactNode }): ReactElement {
+  const offset = useSharedValue(ENTRANCE_OFFSET);
+  const style = useAnimatedStyle(() => ({ flex: 1, transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: ENTRANCE_DURATION_MS }));
+  }, [offset]);
+
+  return (
+    <Animated.View pointerEvents="box-none" style={style}>
+      {children}
+    </Animated.View>
   );
 }

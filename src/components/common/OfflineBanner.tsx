@@ -17,7 +17,7 @@ export function OfflineBanner({
       accessible
       role="alert"
       aria-live="polite"
-      className="min-h-8 flex-row flex-wrap items-center justify-center gap-x-2 bg-warning-fill px-4 py-1"
+      className="min-h-8 flex-row flex-wrap content-center items-center justify-center gap-x-2 bg-warning-fill px-4 py-1"
     >
       <Icon icon={CloudOffIcon} size={16} color="warning" />
       <AppText

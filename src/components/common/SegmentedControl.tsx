@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string>({
             >
               <View
                 className={mergeClassNames(
-                  'grow items-center justify-center rounded-full px-2 py-1',
+                  'grow items-center justify-center rounded-full px-1.5 py-1',
                   isSelected ? 'bg-primary-tint' : 'bg-transparent',
                 )}
               >

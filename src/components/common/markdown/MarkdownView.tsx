@@ -37,11 +37,7 @@ function renderBlock(block: Block, options: BlockOptions): ReactElement {
           color={options.isQuoted ? 'text-muted' : 'text'}
         >
           {block.spans.map((span, index) => (
-            <MarkdownSpan
-              key={`${index}:${span.linkUrl}`}
-              span={span}
-              onLinkPress={options.onLinkPress}
-            />
+            <MarkdownSpan key={index} span={span} onLinkPress={options.onLinkPress} />
           ))}
         </AppText>
       );
@@ -96,7 +92,7 @@ function renderBlock(block: Block, options: BlockOptions): ReactElement {
 
 function renderBlocks(blocks: Block[], options: BlockOptions): ReactElement[] {
   return blocks.map((block, index) => (
-    <Fragment key={`${index}:${block.type}`}>{renderBlock(block, options)}</Fragment>
+    <Fragment key={index}>{renderBlock(block, options)}</Fragment>
   ));
 }
 

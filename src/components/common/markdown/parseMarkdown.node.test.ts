@@ -54,6 +54,7 @@ describe('text', () => {
     '**k1, *p2, k2*, p1**; rep from ** to **',
     '*2 dc in next st, ch 1* around',
     '2*3*4 stitches',
+    'Cast on 80 [88][96]',
     '(~200 yd) or (~300 yd)',
     'Chest 90:100:110 cm',
     'I <3 this <grin>',
@@ -69,6 +70,7 @@ describe('text', () => {
     ['emoji codes', 'Done :tada::+1:', 'Done 🎉👍'],
     ['entities', '4&frac12;&quot; &amp; caf&eacute; &#8211;', '4½" & café –'],
     ['CRLF line ends', 'one\r\ntwo\r\n\r\nthree', 'one\ntwo\n\nthree'],
+    ['reference links without a definition', '[Gloss DK][3] (wool)', 'Gloss DK (wool)'],
     ['HTML line breaks', 'one<br>two', 'one\ntwo'],
     ['escaped asterisks', '\\*k2, p2; rep from *', '*k2, p2; rep from *'],
   ])('decodes %s', (_, source, expected) => {

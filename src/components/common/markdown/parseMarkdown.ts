@@ -76,9 +76,17 @@ function replaceEmojiCodes(text: string): string {
   return text.replace(/\B:([\w+-]+):/g, (code, name: string) => getEmoji(name) ?? code);
 }
 
+/** Reduces a reference link without a definition, such as "[Gloss DK][3]", to its label. */
+function removeUndefinedReferences(text: string): string {
+  return text.replace(/\[([A-Z][a-z]{2}[^[\]]*)\]\[\d+\]/g, '$1');
+}
+
 function parseText(data: string, { format, isPreformatted }: ParseContext): Span {
   const text = restoreAsterisks(isPreformatted ? data : data.replace(/[ \t\n]+/g, ' '));
-  return { ...format, text: format.isCode ? text : replaceEmojiCodes(text) };
+  return {
+    ...format,
+    text: format.isCode ? text : replaceEmojiCodes(removeUndefinedReferences(text)),
+  };
 }
 
 function isElement(node: HtmlNode): node is HtmlElement {
