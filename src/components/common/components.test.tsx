@@ -19,6 +19,9 @@ import { ToastHost } from './ToastHost';
 
 const photos = [{ url: 'https://example.com/1.jpg' }, { url: 'https://example.com/2.jpg' }];
 
+// Transitions otherwise finish outside `act`, at a time that depends on the machine's speed.
+jest.useFakeTimers();
+
 function pressButton(name) {
   return userEvent.press(screen.getByRole('button', { name }));
 }
