@@ -68,3 +68,15 @@ func TestRepositionMovesQueueEntry(t *testing.T) {
 
 	require.Equal(t, "Rowanberry Mittens", actual.Entries[0].Name)
 }
+
+func TestPhotoSizesReportDimensions(t *testing.T) {
+	c := startClient(t, "wren")
+	type size struct {
+		Key        string
+		Dimensions [2]int
+	}
+
+	actual := getJSON[struct{ Sizes []size }](c, "/photos/50101/sizes.json")
+
+	require.Subset(t, actual.Sizes, []size{{"large", [2]int{720, 720}}, {"small", [2]int{240, 240}}})
+}

@@ -241,7 +241,9 @@ func (g *patternGenerator) generatePhotos(p *pattern) []photo {
 	}
 	var photos []photo
 	for index, image := range images[:min(p.PhotoCount, len(images))] {
-		photos = append(photos, photo{ID: 10_000_000 + g.random.IntN(89_000_000), Image: image, Owner: p.author.user, SortOrder: index + 1})
+		// The id is unique, and has random digits so that payloads compress like real ones.
+		id := 20_000_000 + p.ID*7000 + index*250 + g.random.IntN(250)
+		photos = append(photos, photo{ID: id, Image: image, Owner: p.author.user, SortOrder: index + 1})
 	}
 	return photos
 }

@@ -3,7 +3,6 @@ package fakeravelry
 import (
 	"bytes"
 	"fmt"
-	"path/filepath"
 	"slices"
 	"strconv"
 	"strings"
@@ -50,7 +49,7 @@ func (s *Server) getPDF(file *attachment) []byte {
 	if err := readSeedFile(s.config.SeedDirectory, "instructions.json", &document.seed); err != nil {
 		panic(err)
 	}
-	content, err := document.render(filepath.Join(s.config.SeedDirectory, "images", file.pattern.Image+".jpg"), file.getLabel())
+	content, err := document.render(s.getSeedImagePath(file.pattern.Image), file.getLabel())
 	if err != nil {
 		panic(fmt.Sprintf("render PDF of pattern %d: %v", file.pattern.ID, err))
 	}

@@ -33,6 +33,7 @@ var resizedSeedImages sync.Map
 func (s *Server) registerImageRoutes() {
 	// Ravelry serves images from other hosts, so API faults and call counts do not apply.
 	s.router.Get("/uploads/{owner}/{photoID}/{filename}", s.serveImage)
+	s.handleAPI("GET /photos/{id}/sizes.json", s.listPhotoSizes)
 }
 
 func (s *Server) buildPhotoURL(p photo, size string) string {
@@ -73,6 +74,10 @@ func (s *Server) serveImage(writer http.ResponseWriter, request *http.Request) {
 	_, _ = writer.Write(body) // A write fails only if the client has disconnected.
 }
 
+func (s *Server) getSeedImagePath(name string) string {
+	return filepath.Join(s.config.SeedDirectory, "images", name+".jpg")
+}
+
 func (s *Server) loadImage(name, size string) ([]byte, error) {
 	if photoSizes[size] == 0 {
 		return nil, fmt.Errorf("size %q is unknown", size)
@@ -83,7 +88,7 @@ func (s *Server) loadImage(name, size string) ([]byte, error) {
 	if uploaded != nil {
 		return resizeImage(uploaded, size)
 	}
-	path := filepath.Join(s.config.SeedDirectory, "images", name+".jpg")
+	path := s.getSeedImagePath(name)
 	if cached, exists := resizedSeedImages.Load(path + size); exists {
 		return cached.([]byte), nil
 	}
@@ -98,20 +103,13 @@ func (s *Server) loadImage(name, size string) ([]byte, error) {
 	return resized, err
 }
 
-// resizeImage never enlarges. The size "square" crops to the center.
 func resizeImage(original []byte, size string) ([]byte, error) {
 	source, _, err := image.Decode(bytes.NewReader(original))
 	if err != nil {
 		return nil, fmt.Errorf("decode image: %w", err)
 	}
-	bounds := source.Bounds()
-	if size == "square" {
-		edge := min(bounds.Dx(), bounds.Dy())
-		bounds = image.Rect(0, 0, edge, edge).Add(image.Pt((bounds.Dx()-edge)/2, (bounds.Dy()-edge)/2))
-	}
-	sourceEdge := max(bounds.Dx(), bounds.Dy())
-	targetEdge := min(photoSizes[size], sourceEdge)
-	target := image.NewRGBA(image.Rect(0, 0, bounds.Dx()*targetEdge/sourceEdge, bounds.Dy()*targetEdge/sourceEdge))
+	bounds, targetBounds := computeResizeBounds(source.Bounds(), size)
+	target := image.NewRGBA(targetBounds)
 	draw.BiLinear.Scale(target, target.Bounds(), source, bounds, draw.Src, nil)
 	var encoded bytes.Buffer
 	if err := jpeg.Encode(&encoded, target, &jpeg.Options{Quality: 85}); err != nil {

@@ -11,8 +11,8 @@ import (
 	"time"
 )
 
-// allocatedProjectID is the project that holds the allocated part of a stash entry.
-const allocatedProjectID = 9001
+// allocatedProjectID is the project of projects.json that holds the allocated part of a stash entry.
+const allocatedProjectID = 5002
 
 var stashStatusNames = map[int]string{1: "In stash", 2: "All used up", 3: "Will trade or sell", 4: "Traded, sold, gifted"}
 

@@ -15,7 +15,7 @@
   main {
     max-width: 400px;
     margin: 0 auto;
-    padding: 32px 20px;
+    padding: 16px 20px;
   }
   h1 {
     margin: 6px 0 16px;
