@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { create } from 'zustand';
 
 import type { Services } from '@/services';
@@ -29,7 +30,10 @@ export function syncAccountScope(
     }
 
     closeScope();
-    if (scope && status === 'signedOut') purgeQueryCache(scope.account.userId);
+    if (scope && status === 'signedOut') {
+      purgeQueryCache(scope.account.userId);
+      void Image.clearDiskCache();
+    }
     if (account) {
       const credentials = sessionManager.getCredentials(account.userId);
       useAccountScopeStore.setState({

@@ -7,7 +7,7 @@ import {
 
 import type { CachedQuery, QueryCacheStorage } from '@/storage/queryCacheStorage';
 
-import { ApiError } from './errors';
+import { hasErrorCode } from './errors';
 import { PERMANENT_QUERY } from './queryClient';
 
 export const WRITE_DELAY_MS = 200;
@@ -84,8 +84,8 @@ export function persistQueries(queryClient: QueryClient, storage: QueryCacheStor
     } else if (event.type === 'updated' && event.action.type === 'success') {
       scheduleWrite(query);
     } else if (event.type === 'updated' && event.action.type === 'error') {
-      const { error } = event.action;
-      if (error instanceof ApiError && error.status === 404) storage.removeQuery(query.queryHash);
+      const isDeleted = hasErrorCode(event.action.error, 'not_found');
+      if (isDeleted) storage.evictHistoryQuery(query.queryHash);
     }
   });
 

@@ -23,7 +23,8 @@ export interface QueryCacheStorage {
   readHistoryQuery: (queryHash: string) => CachedQuery | undefined;
   /** Evicts the least recently written queries that exceed MAX_HISTORY_SIZE and are not pinned. */
   writeHistoryQuery: (queryHash: string, query: CachedQuery) => void;
-  removeQuery: (queryHash: string) => void;
+  /** Does nothing if the query is pinned. */
+  evictHistoryQuery: (queryHash: string) => void;
 }
 
 /** A value that is not JSON counts as a cache miss. */
@@ -71,9 +72,8 @@ export function createQueryCacheStorage(userId: number): QueryCacheStorage {
       cacheStorage.set(permanentPrefix + queryHash, JSON.stringify(query)),
     readHistoryQuery: (queryHash) => readJson<CachedQuery>(historyPrefix + queryHash),
     writeHistoryQuery,
-    removeQuery: (queryHash) => {
-      cacheStorage.remove(permanentPrefix + queryHash);
-      cacheStorage.remove(historyPrefix + queryHash);
+    evictHistoryQuery: (queryHash) => {
+      if (!isQueryPinned(queryHash)) cacheStorage.remove(historyPrefix + queryHash);
     },
   };
 }

@@ -76,9 +76,18 @@ function matchRoute(route: string, request: string): Record<string, string> | nu
   return match && { ...match.groups };
 }
 
+const abortCallbacks: (() => void)[] = [];
+
+/** Ends unanswered requests, whose timers would change the connection state in a later test. */
+export function abortPendingRequests(): void {
+  abortCallbacks.splice(0).forEach((abort) => abort());
+}
+
 function rejectOnAbort(signal: AbortSignal | null | undefined): Promise<never> {
   return new Promise((_resolve, reject) => {
-    signal?.addEventListener('abort', () => reject(new Error('The request was aborted')));
+    const abort = (): void => reject(new Error('The request was aborted'));
+    signal?.addEventListener('abort', abort);
+    abortCallbacks.push(abort);
   });
 }
 

@@ -1,10 +1,13 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanup } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { useConnectionStore } from '@/api/connection';
 import { activateAccount } from '@/storage/createStore';
 import { cacheStorage, dataStorage } from '@/storage/mmkv';
 
+import { abortPendingRequests } from './apiStub';
 import { installSocketStub } from './socketStub';
 
 jest.mock('expo-crypto', () => {
@@ -40,6 +43,7 @@ beforeEach(() => {
   cacheStorage.clearAll();
   activateAccount(null);
   installSocketStub();
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
 
   isConnected = true;
   onlineManager.setOnline(true);
@@ -50,4 +54,9 @@ beforeEach(() => {
     listener({ isConnected } as NetInfoState);
     return () => void networkListeners.delete(listener);
   });
+});
+
+afterEach(() => {
+  cleanup();
+  abortPendingRequests();
 });
