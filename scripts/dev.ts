@@ -37,6 +37,8 @@ function loadTokenKey(): string {
 }
 
 function getStackOptions({ host, ports, usesFakeRavelry }: DevSettings): StackOptions {
+  // The fake's records must not be served from the cache as those of the live service.
+  const dataName = usesFakeRavelry ? 'woolwren_dev' : 'woolwren_live';
   return {
     host,
     ports: {
@@ -46,9 +48,9 @@ function getStackOptions({ host, ports, usesFakeRavelry }: DevSettings): StackOp
     },
     apiUrl: process.env.PUBLIC_URL || `http://${host}:${ports.DEV_SERVER_PORT}`,
     previewOrigin: `http://localhost:${ports.DEV_PREVIEW_PORT}`,
-    databaseUrl: getDatabaseUrl(),
+    databaseUrl: getDatabaseUrl(dataName),
     redisUrl: getRedisUrl(),
-    redisNamespace: process.env.REDIS_NAMESPACE || 'woolwren_dev',
+    redisNamespace: process.env.REDIS_NAMESPACE || dataName,
     tokenKey: loadTokenKey(),
     mediaDirectory: path.join(DATA_DIRECTORY, 'media'),
     usesFakeRavelry,

@@ -11,11 +11,11 @@ const UNDEFINED_DATABASE_CODE = '3D000';
 const ASYNQ_QUEUE_SET_KEY = 'asynq:queues';
 
 /** The default role is the operating system user, as in psql. */
-export function getDatabaseUrl(): string {
+export function getDatabaseUrl(defaultName = MAINTENANCE_DATABASE_NAME): string {
   const role = encodeURIComponent(userInfo().username);
   return (
     process.env.DATABASE_URL ||
-    `postgres://${role}@${LOOPBACK_HOST}:5432/woolwren_dev?sslmode=disable`
+    `postgres://${role}@${LOOPBACK_HOST}:5432/${defaultName}?sslmode=disable`
   );
 }
 

@@ -39,13 +39,15 @@ export async function getListenErrorCode(host: string, port: number): Promise<st
 }
 
 export function isPortOpen(host: string, port: number): Promise<boolean> {
-  const socket = net.connect(port, host);
+  // Closing with an unread greeting would reset the connection, which the SMTP sink logs.
+  const socket = net.connect(port, host).resume();
+  socket.on('error', () => socket.destroy());
   return once(socket, 'connect')
     .then(
       () => true,
       () => false,
     )
-    .finally(() => socket.destroy());
+    .finally(() => socket.end());
 }
 
 export function isUrlReady(url: string): Promise<boolean> {

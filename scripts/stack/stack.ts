@@ -53,6 +53,7 @@ function getFakeRavelryEnvironment(options: StackOptions): Record<string, string
   return {
     RAVELRY_CLIENT_ID: 'woolwren-dev',
     RAVELRY_CLIENT_SECRET: 'woolwren-dev-secret',
+    RAVELRY_OAUTH_VERSION: '2.0',
     RAVELRY_API_URL: url,
     RAVELRY_AUTH_URL: url,
     RAVELRY_WEB_URL: url,
