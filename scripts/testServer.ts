@@ -15,7 +15,7 @@ async function main(): Promise<void> {
   await createDatabaseIfAbsent(databaseUrl);
   await checkRedis(redisUrl);
 
-  runCommand('go', ['-C', 'server', 'test', '-race', './...'], {
+  runCommand('go', ['-C', 'server', 'test', '-race', '-count=1', './...'], {
     DATABASE_URL: databaseUrl,
     REDIS_URL: redisUrl,
   });

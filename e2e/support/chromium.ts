@@ -6,11 +6,11 @@ import type { LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   ).find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH in .env.');
   return executablePath;
