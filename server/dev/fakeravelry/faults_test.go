@@ -43,3 +43,30 @@ func TestResetRestoresSeedData(t *testing.T) {
 
 	require.Zero(t, countResults(c.withToken(c.fake.MintToken("newbie").AccessToken), "/people/newbie/queue/list.json"))
 }
+
+func TestProbabilityFaultRepeatsForSameSeed(t *testing.T) {
+	c := startClient(t, "wren")
+	collectStatuses := func() (statuses [20]int) {
+		c.fake.ClearFaults()
+		c.fake.InjectFault(fakeravelry.Fault{Status: 500, Probability: 0.5, Seed: 7})
+		for index := range statuses {
+			statuses[index] = c.get("/current_user.json").status
+		}
+		return statuses
+	}
+
+	expected, actual := collectStatuses(), collectStatuses()
+
+	require.Subset(t, actual, []int{200, 500})
+	require.Equal(t, expected, actual)
+}
+
+func TestCloseDisconnectsHungCall(t *testing.T) {
+	c := startClient(t, "wren")
+	c.fake.InjectFault(fakeravelry.Fault{Hang: true})
+	c.fake.Close()
+
+	_, err := c.trySend(http.MethodGet, "/current_user.json", "")
+
+	require.Error(t, err)
+}

@@ -21,14 +21,14 @@ func formatFigures(yardages []int, convert func(yards int) int) string {
 
 func formatYardage(p *pattern, format string) string {
 	yards := formatSizeList(mapSlice(p.Yardages, strconv.Itoa))
-	var labelled []string
+	var labeled []string
 	for index, size := range p.Sizes {
-		labelled = append(labelled, fmt.Sprintf("- %s: %d yds", size, p.Yardages[index]))
+		labeled = append(labeled, fmt.Sprintf("- %s: %d yds", size, p.Yardages[index]))
 	}
 	return strings.NewReplacer(
 		"{yards}", yards,
 		"{squareYards}", strings.NewReplacer("(", "[", ")", "]").Replace(yards),
-		"{labelledYards}", strings.Join(labelled, "\n"),
+		"{labeledYards}", strings.Join(labeled, "\n"),
 		"{meters}", formatFigures(p.Yardages, func(yards int) int { return int(math.Round(float64(yards) * metersPerYard)) }),
 		"{mainYards}", formatFigures(p.Yardages, func(yards int) int { return yards - yards/4 }),
 		"{contrastYards}", formatFigures(p.Yardages, func(yards int) int { return yards / 4 }),
