@@ -7,6 +7,7 @@ import (
 	"woolwren/server/internal/apperror"
 	"woolwren/server/internal/auth"
 	"woolwren/server/internal/httpapi/api"
+	"woolwren/server/internal/nullable"
 )
 
 const unknownStateText = "This sign-in link has expired. Close this page and try again in Woolwren."
@@ -29,7 +30,7 @@ func (h *AuthHandler) StartSignIn(ctx context.Context, request api.StartSignInRe
 // RedirectToApp implements GET /auth/redirect.
 func (h *AuthHandler) RedirectToApp(ctx context.Context, request api.RedirectToAppRequestObject) (api.RedirectToAppResponseObject, error) {
 	params := request.Params
-	location, err := h.Auth.BuildReturnURL(ctx, fromOptional(params.State), fromOptional(params.Code), fromOptional(params.Error))
+	location, err := h.Auth.BuildReturnURL(ctx, nullable.GetValue(params.State), nullable.GetValue(params.Code), nullable.GetValue(params.Error))
 	if apperror.GetCode(err) == apperror.SignInFailed {
 		return api.RedirectToApp400TextResponse(unknownStateText), nil
 	}
@@ -109,6 +110,6 @@ func toAPISession(session auth.Session) api.Session {
 		ExpiresAt:    session.ExpiresAt,
 		UserID:       session.UserID,
 		Username:     session.Username,
-		AvatarURL:    toOptional(session.AvatarURL),
+		AvatarURL:    nullable.String(session.AvatarURL),
 	}
 }

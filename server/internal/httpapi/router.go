@@ -45,12 +45,7 @@ type Handlers struct {
 	*LibraryHandler
 	*LinksHandler
 	*FavoritesHandler
-	unhandledOperations
 }
-
-// unhandledOperations lets the contract declare an operation before its handler exists. Calling
-// such an operation gives a 500.
-type unhandledOperations struct{ api.StrictServerInterface }
 
 // Dependencies are the services that the middleware uses.
 type Dependencies struct {
