@@ -42,12 +42,9 @@ type App struct {
 	events  *events.Hub
 	eraser  *account.Eraser
 
-	catalog   catalogServices
-	projects  projectsServices
-	boards    boardsServices
-	library   libraryServices
-	links     linksServices
-	favorites favoritesServices
+	// What an area offers to the areas wired after it.
+	catalog  catalogServices
+	projects projectsServices
 
 	handlers httpapi.Handlers
 	router   http.Handler

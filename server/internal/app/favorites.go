@@ -9,9 +9,6 @@ import (
 // FavoritesConfig holds the settings of the favorites area.
 type FavoritesConfig struct{}
 
-// favoritesServices holds what the favorites area offers to the areas wired after it.
-type favoritesServices struct{}
-
 func (a *App) wireFavorites(context.Context) error {
 	a.handlers.FavoritesHandler = &httpapi.FavoritesHandler{}
 	return nil

@@ -9,9 +9,6 @@ import (
 // LinksConfig holds the settings of the links area.
 type LinksConfig struct{}
 
-// linksServices holds what the links area offers to the areas wired after it.
-type linksServices struct{}
-
 func (a *App) wireLinks(context.Context) error {
 	a.handlers.LinksHandler = &httpapi.LinksHandler{}
 	return nil
