@@ -35,10 +35,14 @@ type entry struct {
 }
 
 func (s *Store) read(ctx context.Context, hashes []keyHash) (map[keyHash]entry, error) {
+	const selectEntries = `SELECT key_hash, payload, refresh_after <= $2 FROM catalog_cache WHERE key_hash = `
+	query, argument := selectEntries+`ANY($1)`, any(toByteSlices(hashes))
+	if len(hashes) == 1 {
+		// PostgreSQL reuses the plan of an equality, but plans ANY again on every execution.
+		query, argument = selectEntries+`$1`, hashes[0][:]
+	}
 	// Query's error is returned by ForEachRow.
-	rows, _ := s.Pool.Query(ctx,
-		`SELECT key_hash, payload, refresh_after <= $2 FROM catalog_cache WHERE key_hash = ANY($1)`,
-		toByteSlices(hashes), s.Now())
+	rows, _ := s.Pool.Query(ctx, query, argument, s.Now())
 	entries := make(map[keyHash]entry, len(hashes))
 	var hash []byte
 	var row entry
