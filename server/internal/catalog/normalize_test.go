@@ -73,7 +73,7 @@ func TestPatternHasMultipleYarnsIfItsPacksOrNotesListSeveral(t *testing.T) {
 	}{
 		{ravelry.Pattern{Packs: make([]ravelry.SuggestedPack, 2)}, true},
 		{ravelry.Pattern{Notes: "MC: 300 yd, CC1: 80 yd"}, true},
-		{ravelry.Pattern{Notes: "A scrap of a Contrasting colour"}, true},
+		{ravelry.Pattern{Notes: "A scrap of a Contrasting color"}, true},
 		{ravelry.Pattern{Packs: make([]ravelry.SuggestedPack, 1), Notes: "An ACCESSORY in a color block"}, false},
 	} {
 		actual := toPatternRecord(testCase.pattern, "").Detail.HasMultipleYarns
