@@ -1,10 +1,11 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
 /** Returns the Metro configuration for the entry point in `projectRoot`. */
 function createMetroConfig(projectRoot) {
-  const config = getDefaultConfig(projectRoot);
+  // Expo's default configuration, plus the debug id that matches a crash report to its source map.
+  const config = getSentryExpoConfig(projectRoot);
   config.watchFolders = [__dirname];
   // Babel inlines these variables, but Metro's cache key omits them.
   config.cacheVersion = JSON.stringify(

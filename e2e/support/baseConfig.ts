@@ -8,6 +8,7 @@ loadEnvironmentFile();
 export const baseConfig = defineConfig({
   globalSetup: require.resolve('./globalSetup'),
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
