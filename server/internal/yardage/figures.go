@@ -27,7 +27,7 @@ var (
 	// Yards come first because most notes repeat each list in meters.
 	lengthUnits = []lengthUnit{
 		newLengthUnit(`(?i:yards?|yds?)\b`, 1),
-		newLengthUnit(`(?:m|(?i:meters?|metres?))\b`, yardsPerMeter),
+		newLengthUnit(`(?:m|(?i:met(?:er|re)s?))\b`, yardsPerMeter),
 	}
 
 	numberPattern    = regexp.MustCompile(numberSource)
