@@ -174,6 +174,16 @@ describe('leaving a form with edits', () => {
 });
 
 describe('the app shell', () => {
+  it('refetches on a live update', async () => {
+    const app = await renderApp({ api: ROWS });
+    await screen.findByText('Beanie');
+    app.api.on('GET /rows', { rows: ['Cowl'] });
+
+    await app.emitChange('row', 1);
+
+    expect(await screen.findByText('Cowl')).toBeVisible();
+  });
+
   it('closes the event socket in the background', async () => {
     jest.mocked(AppState.addEventListener).mockClear();
     await renderApp({ api: ROWS });

@@ -15,6 +15,7 @@ import { DataList } from '@/components/data/DataList';
 import { MainTabHeader } from '@/components/navigation/MainTabHeader';
 import { useApiMutation } from '@/hooks/common/useApiMutation';
 import { useDiscardGuard } from '@/hooks/common/useDiscardGuard';
+import { useLiveUpdates } from '@/hooks/common/useLiveUpdates';
 
 function ListScreen() {
   const api = useApi();
@@ -26,6 +27,7 @@ function ListScreen() {
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextPage,
   });
+  useLiveUpdates('row', () => query.refetch());
   return (
     <Screen
       header={
