@@ -62,6 +62,16 @@ describe('an expired session', () => {
     expect(screen.queryByLabelText('Note', { includeHiddenElements: true })).toBeNull();
   });
 
+  it('closes an open dialog, which would cover Sign-in', async () => {
+    const app = await fillForm();
+    await pressButton(app, 'Back');
+    await screen.findByText('Discard changes?');
+
+    await app.expireSession();
+
+    expect(screen.queryByText('Discard changes?', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('keeps the cache, also across a restart', async () => {
     const app = await renderApp({ api: ROWS });
     await screen.findByText('Beanie');

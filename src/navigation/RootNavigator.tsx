@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useSessionStatus } from '@/api/sessionContext';
+import { ModalSuspensionContext } from '@/components/common/modalSuspension';
 import { AccountProvider } from '@/providers/AccountProvider';
 import { useAppFonts } from '@/styles/fonts';
 
@@ -33,7 +34,9 @@ export function RootNavigator(): ReactElement {
       {isReady && (
         <View style={{ flex: 1, display: isSignedIn ? 'flex' : 'none' }}>
           <AccountProvider>
-            <SignedInNavigator />
+            <ModalSuspensionContext value={!isSignedIn}>
+              <SignedInNavigator />
+            </ModalSuspensionContext>
           </AccountProvider>
         </View>
       )}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClassNames } from '@/styles/mergeClassNames';
 import { useTheme } from '@/styles/theme';
+
+import { ModalSuspensionContext } from './modalSuspension';
 
 const ENTRANCE_OFFSET = 24;
 const ENTRANCE_DURATION_MS = 160;
@@ -35,9 +37,10 @@ export function ModalFrame({
 }: ModalFrameProps): ReactElement {
   const { variables } = useTheme();
   const { top } = useSafeAreaInsets();
+  const isSuspended = useContext(ModalSuspensionContext);
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && !isSuspended}
       aria-label={label}
       transparent
       statusBarTranslucent
