@@ -1,3 +1,4 @@
+import type { Schemas } from '@/api/client';
 import { PatternsScreen } from '@/screens/patterns/PatternsScreen';
 
 import type { AppArea } from '../types';
@@ -5,9 +6,16 @@ import type { AppArea } from '../types';
 export type PatternsTabParams = undefined;
 
 export type PatternsParamList = {
-  PatternDetail: { patternId: number };
+  /** `summary` is painted while the pattern's record loads. */
+  PatternDetail: { patternId: number; summary?: Schemas['PatternSummary'] };
   PatternFilters: undefined;
-  PhotoViewer: { photos: { url: string }[]; initialIndex: number };
+  PhotoViewer: {
+    photos: { id?: number; url: string; thumbUrl?: string | null }[];
+    initialIndex: number;
+    /** Each `id` is a Ravelry photo id, whose largest rendition is then loaded for zooming. */
+    hasRavelryIds?: boolean;
+  };
+  StashMatches: { summary: Schemas['PatternSummary'] };
 };
 
 export const patternsArea: AppArea = { tab: { name: 'Patterns', component: PatternsScreen } };

@@ -1,0 +1,131 @@
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+
+import type { Schemas } from '@/api/client';
+import { type PatternSearch, usePatternSearch, usePrefetchPattern } from '@/api/patterns';
+import { useRefreshStash } from '@/api/stash';
+import { AppText } from '@/components/common/AppText';
+import { DataList } from '@/components/data/DataList';
+import { getYardageLimit, type YardageLimits } from '@/domain/stashFit';
+import { formatCount } from '@/domain/text';
+import { useOpenPattern } from '@/hooks/patterns/useOpenPattern';
+import { useStashLimits } from '@/hooks/patterns/useStashLimits';
+import { useContentWidth, useHasLargeText } from '@/styles/layout';
+
+import { PatternItem } from './PatternItem';
+
+type PatternSummary = Schemas['PatternSummary'];
+
+/** About one page of rows, so the next page loads while the current one is read. */
+const NEXT_PAGE_DISTANCE_IN_SCREENS = 4;
+const MIN_GRID_COLUMN_WIDTH = 180;
+const VIEWABILITY_CONFIG = { minimumViewTime: 300, itemVisiblePercentThreshold: 25 };
+
+interface PatternResultsProps {
+  search: PatternSearch;
+  emptyState: ReactElement;
+  layout?: 'list' | 'grid';
+  /** Scrolls with the list, above the result count. */
+  header?: ReactNode;
+  /** Replaces the result count. */
+  caption?: string;
+  /** The limits that the stash badges refer to. The default is the whole stash. */
+  badgeLimits?: YardageLimits;
+  hasFavoriteButtons?: boolean;
+  /** Replaces opening Pattern detail. Keep it stable. */
+  onPatternPress?: (pattern: PatternSummary) => void;
+}
+
+function getPatternId(pattern: PatternSummary): number {
+  return pattern.id;
+}
+
+function useGridColumnCount(): number {
+  const fittingColumnCount = Math.floor(useContentWidth() / MIN_GRID_COLUMN_WIDTH);
+  return useHasLargeText() ? 1 : Math.max(2, fittingColumnCount);
+}
+
+/** The paged results of `search` in every list state. Prefetches the details of visible rows. */
+export function PatternResults({
+  search,
+  emptyState,
+  layout = 'list',
+  header,
+  caption,
+  badgeLimits,
+  hasFavoriteButtons = true,
+  onPatternPress,
+}: PatternResultsProps): ReactElement {
+  const query = usePatternSearch(search);
+  const stash = useStashLimits();
+  const refreshStash = useRefreshStash();
+  const openPattern = useOpenPattern();
+  const prefetchPattern = usePrefetchPattern();
+  const gridColumnCount = useGridColumnCount();
+  const listRef = useRef<FlashListRef<PatternSummary>>(null);
+
+  const pages = query.data?.pages;
+  const patterns = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  const limits = badgeLimits ?? stash.limits;
+  const onPress = onPatternPress ?? openPattern;
+
+  const serializedSearch = JSON.stringify(search);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [serializedSearch]);
+
+  const renderItem = useCallback(
+    (pattern: PatternSummary) => (
+      <PatternItem
+        pattern={pattern}
+        stashYards={getYardageLimit(limits, pattern.weight)}
+        layout={layout}
+        hasFavoriteButton={hasFavoriteButtons}
+        onPress={onPress}
+        onPressIn={prefetchPattern}
+      />
+    ),
+    [limits, layout, hasFavoriteButtons, onPress, prefetchPattern],
+  );
+
+  const prefetchViewablePatterns = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<PatternSummary>[] }) => {
+      // FlashList reports by index after a delay, so an item can be gone from a replaced list.
+      viewableItems.forEach(({ item }) => item && prefetchPattern(item.id));
+    },
+    [prefetchPattern],
+  );
+
+  const total = pages?.[0]?.total;
+  const countText = caption ?? (total ? formatCount(total, 'pattern') : null);
+  const statusText = query.isPlaceholderData ? 'Searching…' : countText;
+  const hasStatus = Boolean(patterns?.length && statusText && !query.isPaused && !query.isError);
+
+  return (
+    <DataList
+      ref={listRef}
+      query={query}
+      items={patterns}
+      getKey={getPatternId}
+      renderItem={renderItem}
+      emptyState={emptyState}
+      numColumns={layout === 'grid' ? gridColumnCount : 1}
+      header={
+        (header || hasStatus) && (
+          <>
+            {header}
+            {hasStatus && (
+              <AppText variant="caption" aria-live="polite">
+                {statusText}
+              </AppText>
+            )}
+          </>
+        )
+      }
+      onRefresh={() => Promise.all([query.refetch(), refreshStash()])}
+      onEndReachedThreshold={NEXT_PAGE_DISTANCE_IN_SCREENS}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={prefetchViewablePatterns}
+    />
+  );
+}
