@@ -41,7 +41,7 @@ func (s *Server) seedProjects() *projectState {
 	projects := s.readTypicalProjects()
 	for index := range largeProjectCount {
 		source := s.catalog.patterns[index%len(s.catalog.patterns)]
-		generated := generateProject(random, firstLargeProjectID+index, s.catalog.findUser(largeUsername), source, source.Photos)
+		generated := generateProject(random, firstLargeProjectID+index, s.catalog.findUser(largeUsername), source, getCoverPhotos(source))
 		if index%4 == 0 {
 			generated.StatusID, generated.Progress, generated.Completed = pickItem(random, []int{1, 1, 3, 4}), 5*random.IntN(20), ""
 		}
@@ -51,7 +51,7 @@ func (s *Server) seedProjects() *projectState {
 	galleryPatterns := s.catalog.patterns[:min(maxGalleryPatterns, len(s.catalog.patterns))]
 	photosByItem := map[string][]photo{}
 	for _, source := range galleryPatterns {
-		photosByItem[getPicturedItem(source)] = append(photosByItem[getPicturedItem(source)], source.Photos...)
+		photosByItem[getPicturedItem(source)] = append(photosByItem[getPicturedItem(source)], getCoverPhotos(source)...)
 	}
 	for rank, source := range galleryPatterns {
 		count := random.IntN(9)
@@ -110,6 +110,11 @@ func generateProject(random *rand.Rand, id int, owner *user, source *pattern, ca
 func (p *project) addSeedPhoto(image string) {
 	sortOrder := len(p.Photos) + 1
 	p.Photos = append(p.Photos, photo{ID: p.ID*projectPhotoIDFactor + sortOrder, Image: image, Owner: p.Owner, SortOrder: sortOrder})
+}
+
+// getCoverPhotos omits a pattern's close-ups and yarn photos.
+func getCoverPhotos(source *pattern) []photo {
+	return source.Photos[:min(1, len(source.Photos))]
 }
 
 // getPicturedItem returns the first word of the pattern's image name, such as "hat".

@@ -96,6 +96,8 @@ func (c *call) decodeFields() (object, error) {
 // convertToInt converts a value from decodeFields. It returns 0 for null and for other types.
 func convertToInt(value any) int {
 	switch typed := value.(type) {
+	case int:
+		return typed
 	case float64:
 		return int(typed)
 	case string:

@@ -9,11 +9,3 @@ func toOptional[T comparable](value T) *T {
 	return &value
 }
 
-// fromOptional returns the zero value for an absent parameter or field.
-func fromOptional[T any](pointer *T) T {
-	if pointer == nil {
-		var zero T
-		return zero
-	}
-	return *pointer
-}

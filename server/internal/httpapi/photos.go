@@ -12,6 +12,7 @@ import (
 	"woolwren/server/internal/apperror"
 	"woolwren/server/internal/auth"
 	"woolwren/server/internal/httpapi/api"
+	"woolwren/server/internal/nullable"
 	"woolwren/server/internal/photos"
 	"woolwren/server/internal/ratelimit"
 )
@@ -61,7 +62,7 @@ func (h *ProjectsHandler) RetryPhotoUpload(ctx context.Context, request api.Retr
 
 // DeletePhoto implements api.StrictServerInterface.
 func (h *ProjectsHandler) DeletePhoto(ctx context.Context, request api.DeletePhotoRequestObject) (api.DeletePhotoResponseObject, error) {
-	err := h.Photos.DeletePhoto(ctx, auth.GetMember(ctx), request.PhotoID, fromOptional(request.Params.ProjectID))
+	err := h.Photos.DeletePhoto(ctx, auth.GetMember(ctx), request.PhotoID, nullable.GetValue(request.Params.ProjectID))
 	return api.DeletePhoto204Response{}, err
 }
 

@@ -6,6 +6,7 @@ import (
 
 	"woolwren/server/internal/auth"
 	"woolwren/server/internal/httpapi/api"
+	"woolwren/server/internal/nullable"
 	"woolwren/server/internal/photos"
 	"woolwren/server/internal/projects"
 	"woolwren/server/internal/ratelimit"
@@ -35,7 +36,7 @@ func (h *ProjectsHandler) ListProjects(ctx context.Context, _ api.ListProjectsRe
 // GetProject implements api.StrictServerInterface.
 func (h *ProjectsHandler) GetProject(ctx context.Context, request api.GetProjectRequestObject) (api.GetProjectResponseObject, error) {
 	member := auth.GetMember(ctx)
-	ownerUsername := cmp.Or(fromOptional(request.Params.Owner), member.Username)
+	ownerUsername := cmp.Or(nullable.GetValue(request.Params.Owner), member.Username)
 	project, projectPhotos, err := h.Photos.GetProjectWithPhotos(ctx, member, func() (projects.Project, error) {
 		return h.Projects.GetProject(ctx, member, ownerUsername, request.ProjectID)
 	})
@@ -54,7 +55,7 @@ func (h *ProjectsHandler) CreateProject(ctx context.Context, request api.CreateP
 		Progress: body.Progress, StartedAt: body.StartedAt, CompletedAt: body.CompletedAt, Notes: body.Notes,
 	})
 	project, projectPhotos, err := h.Photos.GetProjectWithPhotos(ctx, member, func() (projects.Project, error) {
-		return h.Projects.CreateProject(ctx, member, values, request.Params.IdempotencyKey, fromOptional(request.Params.Resend))
+		return h.Projects.CreateProject(ctx, member, values, request.Params.IdempotencyKey, nullable.GetValue(request.Params.Resend))
 	})
 	if err != nil {
 		return nil, err
@@ -68,7 +69,7 @@ func (h *ProjectsHandler) UpdateProject(ctx context.Context, request api.UpdateP
 	update := projects.Update{
 		Changes:      toProjectChanges(request.Body.Changes),
 		BaseRevision: request.Body.BaseRevision,
-		Overwrite:    fromOptional(request.Body.Overwrite),
+		Overwrite:    nullable.GetValue(request.Body.Overwrite),
 	}
 	project, projectPhotos, err := h.Photos.GetProjectWithPhotos(ctx, member, func() (projects.Project, error) {
 		return h.Projects.UpdateProject(ctx, member, request.ProjectID, update)
@@ -81,7 +82,7 @@ func (h *ProjectsHandler) UpdateProject(ctx context.Context, request api.UpdateP
 
 // ListPatternProjects implements api.StrictServerInterface.
 func (h *ProjectsHandler) ListPatternProjects(ctx context.Context, request api.ListPatternProjectsRequestObject) (api.ListPatternProjectsResponseObject, error) {
-	page, err := h.Projects.ListGallery(ctx, auth.GetMember(ctx), request.PatternID, max(fromOptional(request.Params.Page), 1))
+	page, err := h.Projects.ListGallery(ctx, auth.GetMember(ctx), request.PatternID, max(nullable.GetValue(request.Params.Page), 1))
 	if err != nil {
 		return nil, err
 	}
