@@ -1,14 +1,10 @@
-import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
-
-import { AppText } from './AppText';
 import { BottomActionBar } from './BottomActionBar';
-import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
+import { SheetHeader } from './SheetHeader';
 
 interface BottomSheetProps {
   isVisible: boolean;
@@ -30,18 +26,7 @@ export function BottomSheet({
   return (
     <ModalFrame isVisible={isVisible} label={title} onClose={onClose} className="justify-end pt-6">
       <View className="w-full max-w-[560px] shrink overflow-hidden rounded-t-sheet bg-surface">
-        <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5 pt-3">
-          <AppText
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            className="flex-1"
-          >
-            {title}
-          </AppText>
-          <IconButton icon={XIcon} label="Close" onPress={onClose} />
-        </View>
+        <SheetHeader title={title} onClose={onClose} />
         <ScrollView
           className="grow-0"
           alwaysBounceVertical={false}

@@ -4,7 +4,7 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import XIcon from 'lucide-react-native/icons/x';
 import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
 import ZoomOutIcon from 'lucide-react-native/icons/zoom-out';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,11 +18,18 @@ import { STEP_ZOOM_SCALE, ZoomablePhoto } from './ZoomablePhoto';
 interface PhotoViewerProps {
   photos: readonly PagedPhoto[];
   initialIndex?: number;
+  /** Returns more buttons for the photo at `index`. */
+  renderActions?: (index: number) => ReactNode;
   onClose: () => void;
 }
 
 /** A full-screen viewer. Buttons duplicate the swipe, pinch and double-tap gestures. */
-export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerProps): ReactElement {
+export function PhotoViewer({
+  photos,
+  initialIndex = 0,
+  renderActions,
+  onClose,
+}: PhotoViewerProps): ReactElement {
   const { width, height } = useSafeAreaFrame();
   const { top, bottom } = useSafeAreaInsets();
   const pagerRef = useRef<FlatList<PagedPhoto>>(null);
@@ -59,10 +66,17 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
       />
       <View
         pointerEvents="box-none"
-        className="absolute inset-x-4 flex-row justify-between"
+        className="absolute inset-x-4 flex-row gap-2"
         style={{ top: top + 8 }}
       >
-        <IconButton icon={XIcon} label="Close" variant="media" onPress={onClose} />
+        <IconButton
+          icon={XIcon}
+          label="Close"
+          variant="media"
+          className="mr-auto"
+          onPress={onClose}
+        />
+        {renderActions?.(currentIndex)}
         <IconButton
           icon={isZoomed ? ZoomOutIcon : ZoomInIcon}
           label={isZoomed ? 'Zoom out' : 'Zoom in'}

@@ -1,3 +1,13 @@
+import { ProjectSync } from '@/components/projects/ProjectSync';
+import { AddPhotoScreen } from '@/screens/projects/AddPhotoScreen';
+import { CastOnScreen } from '@/screens/projects/CastOnScreen';
+import { EditProjectScreen } from '@/screens/projects/EditProjectScreen';
+import { PhotoUploadsScreen } from '@/screens/projects/PhotoUploadsScreen';
+import { ProjectDetailScreen } from '@/screens/projects/ProjectDetailScreen';
+import { ProjectGalleryScreen } from '@/screens/projects/ProjectGalleryScreen';
+import { ProjectPhotosScreen } from '@/screens/projects/ProjectPhotosScreen';
+import { ProjectsScreen } from '@/screens/projects/ProjectsScreen';
+
 import type { AppArea } from '../types';
 
 export type ProjectsTabParams = undefined;
@@ -13,6 +23,23 @@ export type ProjectsParamList = {
     | undefined;
   ProjectDetail: { projectId: number; ownerUsername: string };
   ProjectGallery: { patternId: number };
+  ProjectPhotos: { projectId: number; ownerUsername?: string; photoId?: string };
+  EditProject: { projectId: number };
+  AddPhoto: { projectId: number };
+  PhotoUploads: undefined;
 };
 
-export const projectsArea: AppArea = {};
+export const projectsArea: AppArea = {
+  tab: { name: 'Projects', component: ProjectsScreen },
+  screens: {
+    CastOn: { component: CastOnScreen },
+    EditProject: { component: EditProjectScreen },
+    ProjectDetail: { component: ProjectDetailScreen },
+    ProjectGallery: { component: ProjectGalleryScreen },
+    ProjectPhotos: { component: ProjectPhotosScreen },
+    // The iOS back swipe would compete with the crop handles.
+    AddPhoto: { component: AddPhotoScreen, options: { gestureEnabled: false } },
+    PhotoUploads: { component: PhotoUploadsScreen },
+  },
+  SignedInEffects: ProjectSync,
+};

@@ -1,0 +1,6 @@
+import { useProjectSync } from '@/hooks/projects/useProjectSync';
+
+export function ProjectSync(): null {
+  useProjectSync();
+  return null;
+}

@@ -1,0 +1,17 @@
+import { ApiError, getErrorMessage, type ApiErrorCode } from '@/api/errors';
+import type { DisplayedPhoto } from '@/domain/projectPhotos';
+
+const CONNECTION_MESSAGE = 'Needs connection. Your photo is safe: retry when you’re back online.';
+
+const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
+  network_error: CONNECTION_MESSAGE,
+  request_timeout: CONNECTION_MESSAGE,
+  unauthorized: 'Your Ravelry sign-in ran out before the photo arrived. Retry to finish.',
+  not_found: 'The project or this photo was deleted somewhere else.',
+  upstream_rejected: 'Ravelry couldn’t process this photo. It’s safe here, so you can retry.',
+};
+
+export function getUploadFailureMessage({ errorCode }: DisplayedPhoto): string {
+  if (!errorCode) return 'A photo didn’t reach Ravelry. Retry to send it again.';
+  return MESSAGES[errorCode] ?? getErrorMessage(new ApiError(errorCode));
+}
