@@ -57,6 +57,7 @@ function getFakeRavelryEnvironment(options: StackOptions): Record<string, string
     RAVELRY_API_URL: url,
     RAVELRY_AUTH_URL: url,
     RAVELRY_WEB_URL: url,
+    RAVELRY_SHORT_LINK_URL: `${url}/ravel.me`,
     RAVELRY_DOWNLOAD_HOSTS: new URL(url).host,
   };
 }

@@ -102,6 +102,7 @@ func Start(t testing.TB, options ...Option) *Server {
 		"RAVELRY_API_URL":        ravelryURL,
 		"RAVELRY_AUTH_URL":       ravelryURL,
 		"RAVELRY_WEB_URL":        ravelryURL,
+		"RAVELRY_SHORT_LINK_URL": ravelryURL + "/ravel.me",
 		"RAVELRY_DOWNLOAD_HOSTS": strings.TrimPrefix(ravelryURL, "http://"),
 		"MEDIA_DIRECTORY":        t.TempDir(),
 		"SMTP_URL":               sink.URL(),
