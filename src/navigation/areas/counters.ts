@@ -1,7 +1,7 @@
 import type { AppArea } from '../types';
 
 export type CountersParamList = {
-  Counter: { projectId: number; projectName: string };
+  Counter: { projectId: number; projectName: string; patternId?: number };
 };
 
 export const countersArea: AppArea = {};
