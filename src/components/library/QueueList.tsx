@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { useQueue } from '@/api/queue';
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/common/EmptyState';
+import { DataList } from '@/components/data/DataList';
+import type { QueueEntry } from '@/domain/queue';
+import { formatCount } from '@/domain/text';
+import { useStashLimits } from '@/hooks/patterns/useStashLimits';
+
+import { QueueEntryMenu } from './QueueEntryMenu';
+import { QueueRow } from './QueueRow';
+import { RemoveEntryDialog } from './RemoveEntryDialog';
+
+const getEntryId = (entry: QueueEntry): number => entry.id;
+
+export function QueueList(): ReactElement {
+  const navigation = useNavigation();
+  const query = useQueue();
+  const stash = useStashLimits();
+  const [menuEntry, setMenuEntry] = useState<QueueEntry | null>(null);
+  const [entryToRemove, setEntryToRemove] = useState<QueueEntry | null>(null);
+  const entries = query.data ?? [];
+  const stashLimits = stash.query.data ? stash.limits : null;
+
+  const renderEntry = useCallback(
+    (entry: QueueEntry, index: number) => (
+      <QueueRow
+        entry={entry}
+        position={index + 1}
+        stashLimits={stashLimits}
+        onOpenMenu={setMenuEntry}
+      />
+    ),
+    [stashLimits],
+  );
+
+  return (
+    <>
+      <DataList
+        query={query}
+        items={query.data}
+        getKey={getEntryId}
+        renderItem={renderEntry}
+        onRefresh={() => Promise.all([query.refetch(), stash.query.refetch()])}
+        header={
+          entries.length > 0 && (
+            <AppText variant="caption">{formatCount(entries.length, 'planned project')}</AppText>
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon={ListOrderedIcon}
+            title="Your queue is empty"
+            message="Queue the patterns you want to make next, and see which ones your stash covers."
+            action={{
+              label: 'Find a pattern',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Patterns' }),
+            }}
+          />
+        }
+      />
+      {menuEntry && (
+        <QueueEntryMenu
+          entry={menuEntry}
+          position={entries.findIndex(({ id }) => id === menuEntry.id) + 1}
+          entryCount={entries.length}
+          onRemove={() => setEntryToRemove(menuEntry)}
+          onClose={() => setMenuEntry(null)}
+        />
+      )}
+      {entryToRemove && (
+        <RemoveEntryDialog entry={entryToRemove} onClose={() => setEntryToRemove(null)} />
+      )}
+    </>
+  );
+}

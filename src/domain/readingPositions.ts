@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import type { SavedPdf } from './pdfs';
+
+export const readingPositionSchema = z.object({
+  pageNumber: z.number().int().min(1),
+  isGuideVisible: z.boolean(),
+  /**
+   * The row guide's distance from the top of the viewer, in viewer widths. Pages are scaled to that
+   * width, so the value marks the same line on any screen.
+   */
+  guideOffset: z.number().min(0),
+  updatedAt: z.number(),
+});
+
+export type ReadingPosition = z.infer<typeof readingPositionSchema>;
+
+/** By `getPositionKey`. */
+export type ReadingPositions = Record<string, ReadingPosition>;
+
+export const INITIAL_POSITION: ReadingPosition = {
+  pageNumber: 1,
+  isGuideVisible: false,
+  guideOffset: 0.3,
+  updatedAt: 0,
+};
+
+export function getPositionKey(fileId: string, projectId: number | undefined): string {
+  return projectId === undefined ? fileId : `${projectId}/${fileId}`;
+}
+
+/** Keeps the more recent position of each key. */
+export function mergePositions(
+  current: ReadingPositions,
+  restored: ReadingPositions,
+): ReadingPositions {
+  const newerEntries = Object.entries(restored).filter(
+    ([key, { updatedAt }]) => updatedAt > (current[key]?.updatedAt ?? -1),
+  );
+  return { ...current, ...Object.fromEntries(newerEntries) };
+}
+
+/** Returns the PDF last read in the project, else the only one. Null means the member chooses. */
+export function selectPdfToResume(
+  pdfs: readonly SavedPdf[],
+  positions: ReadingPositions,
+  projectId: number | undefined,
+): SavedPdf | null {
+  const getReadTime = ({ id }: SavedPdf): number =>
+    positions[getPositionKey(id, projectId)]?.updatedAt ?? 0;
+  const [latest] = [...pdfs].sort((first, second) => getReadTime(second) - getReadTime(first));
+  return latest && (pdfs.length === 1 || getReadTime(latest) > 0) ? latest : null;
+}
