@@ -7,6 +7,7 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Photo } from '@/components/common/Photo';
 import { Touchable } from '@/components/common/Touchable';
+import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { formatPatternFacts, formatPrice } from '@/domain/patternText';
 import { getPatternFit, getPatternFitLabel } from '@/domain/stashFit';
 
@@ -95,6 +96,7 @@ export const PatternItem = memo(function PatternItem({
   pattern,
   stashYards,
   layout = 'list',
+  hasFavoriteButton = true,
   onPress,
   onPressIn,
 }: PatternItemProps): ReactElement {
@@ -109,6 +111,16 @@ export const PatternItem = memo(function PatternItem({
       >
         <Content pattern={pattern} stashYards={stashYards} />
       </Touchable>
+      {hasFavoriteButton && (
+        <FavoriteButton
+          kind="pattern"
+          remoteId={pattern.id}
+          title={pattern.name}
+          thumbUrl={pattern.thumbUrl}
+          variant={layout === 'grid' ? 'round' : 'plain'}
+          className={layout === 'grid' ? 'absolute right-1.5 top-1.5' : 'absolute right-0.5 top-1'}
+        />
+      )}
     </View>
   );
 });

@@ -6,6 +6,7 @@ import { type PatternSearch, usePatternSearch, usePrefetchPattern } from '@/api/
 import { useRefreshStash } from '@/api/stash';
 import { AppText } from '@/components/common/AppText';
 import { DataList } from '@/components/data/DataList';
+import { joinFacts } from '@/domain/patternText';
 import { getYardageLimit, type YardageLimits } from '@/domain/stashFit';
 import { formatCount } from '@/domain/text';
 import { useOpenPattern } from '@/hooks/patterns/useOpenPattern';
@@ -27,7 +28,7 @@ interface PatternResultsProps {
   layout?: 'list' | 'grid';
   /** Scrolls with the list, above the result count. */
   header?: ReactNode;
-  /** Replaces the result count. */
+  /** Follows the result count. */
   caption?: string;
   /** The limits that the stash badges refer to. The default is the whole stash. */
   badgeLimits?: YardageLimits;
@@ -97,7 +98,7 @@ export function PatternResults({
   );
 
   const total = pages?.[0]?.total;
-  const countText = caption ?? (total ? formatCount(total, 'pattern') : null);
+  const countText = joinFacts([total ? formatCount(total, 'pattern') : null, caption]);
   const statusText = query.isPlaceholderData ? 'Searching…' : countText;
   const hasStatus = Boolean(patterns?.length && statusText && !query.isPaused && !query.isError);
 

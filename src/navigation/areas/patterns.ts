@@ -1,5 +1,9 @@
 import type { Schemas } from '@/api/client';
+import { PatternDetailScreen } from '@/screens/patterns/PatternDetailScreen';
+import { PatternFiltersScreen } from '@/screens/patterns/PatternFiltersScreen';
 import { PatternsScreen } from '@/screens/patterns/PatternsScreen';
+import { PhotoViewerScreen } from '@/screens/patterns/PhotoViewerScreen';
+import { StashMatchesScreen } from '@/screens/patterns/StashMatchesScreen';
 
 import type { AppArea } from '../types';
 
@@ -18,4 +22,15 @@ export type PatternsParamList = {
   StashMatches: { summary: Schemas['PatternSummary'] };
 };
 
-export const patternsArea: AppArea = { tab: { name: 'Patterns', component: PatternsScreen } };
+export const patternsArea: AppArea = {
+  tab: { name: 'Patterns', component: PatternsScreen },
+  screens: {
+    PatternDetail: { component: PatternDetailScreen },
+    PatternFilters: {
+      component: PatternFiltersScreen,
+      options: { animation: 'slide_from_bottom' },
+    },
+    PhotoViewer: { component: PhotoViewerScreen, options: { animation: 'fade' } },
+    StashMatches: { component: StashMatchesScreen },
+  },
+};

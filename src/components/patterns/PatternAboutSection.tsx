@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
+import { memo, type ReactElement } from 'react';
+
+import type { Schemas } from '@/api/client';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { FactGrid } from '@/components/common/FactGrid';
+import { MarkdownView } from '@/components/common/markdown/MarkdownView';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { formatDifficulty } from '@/domain/patternText';
+import { formatCount } from '@/domain/text';
+import { useOpenLink } from '@/hooks/links/useOpenLink';
+import { useServices } from '@/services';
+
+/** The remaining facts, the designer's notes and the credit. Memoized, as notes can be long. */
+export const PatternAboutSection = memo(function PatternAboutSection({
+  detail,
+}: {
+  detail: Schemas['PatternDetail'];
+}): ReactElement {
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  const { browser, crashReporter } = useServices();
+  const { summary, sizesText, difficulty, ratingCount, favoriteCount, languages, gauge } = detail;
+  const facts = [
+    {
+      label: 'Sizes',
+      value: sizesText ?? summary.sizes.map(({ label }) => label).join(', '),
+      isFullWidth: true,
+    },
+    { label: 'Difficulty', value: difficulty === null ? null : formatDifficulty(difficulty) },
+    {
+      label: 'Rating',
+      value:
+        summary.rating === null
+          ? null
+          : `${summary.rating.toFixed(1)} · ${formatCount(ratingCount, 'vote')}`,
+    },
+    { label: 'Gauge stitch', value: gauge?.stitchPattern },
+    { label: 'Languages', value: languages.join(', ') },
+    { label: 'Favorited by', value: formatCount(favoriteCount, 'member') },
+  ];
+
+  return (
+    <>
+      <SectionTitle title="Details" />
+      <Card>
+        <FactGrid facts={facts} />
+      </Card>
+      {detail.notes.trim() !== '' && (
+        <>
+          <SectionTitle title="Designer’s notes" />
+          <Card>
+            <MarkdownView
+              source={detail.notes}
+              onLinkPress={openLink}
+              onImagePress={(url) =>
+                navigation.navigate('PhotoViewer', { photos: [{ url }], initialIndex: 0 })
+              }
+            />
+          </Card>
+        </>
+      )}
+      <AppText variant="caption" className="mt-1 text-center">
+        {`Pattern and photos © ${summary.designerName ?? 'the designer'}`}
+      </AppText>
+      <Button
+        variant="surface"
+        size="small"
+        icon={ExternalLinkIcon}
+        label="View on Ravelry"
+        className="self-center"
+        // `openLink` would resolve this URL to the current screen.
+        onPress={() => void browser.openUrl(detail.ravelryUrl).catch(crashReporter.reportError)}
+      />
+    </>
+  );
+});

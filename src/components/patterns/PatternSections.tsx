@@ -1,0 +1,31 @@
+import { type ReactElement, useDeferredValue } from 'react';
+
+import type { Schemas } from '@/api/client';
+import type { QueryState } from '@/api/queryState';
+import { QueryFallback } from '@/components/data/QueryFallback';
+
+import { PatternAboutSection } from './PatternAboutSection';
+import { StashMatchSection } from './StashMatchSection';
+import { YarnNeededSection } from './YarnNeededSection';
+
+interface PatternSectionsProps {
+  pattern: Schemas['PatternSummary'];
+  query: QueryState<Schemas['PatternDetail']>;
+}
+
+/** Everything below the fold, rendered in the background after the screen's first frame. */
+export function PatternSections({ pattern, query }: PatternSectionsProps): ReactElement | null {
+  const isFirstFramePainted = useDeferredValue(true, false);
+  if (!isFirstFramePainted) return null;
+  return (
+    <>
+      <YarnNeededSection pattern={pattern} detail={query.data} />
+      <StashMatchSection pattern={pattern} />
+      {query.data ? (
+        <PatternAboutSection detail={query.data} />
+      ) : (
+        <QueryFallback query={query} skeleton="text" className="px-0" />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import type { Schemas } from '@/api/client';
+import { usePattern } from '@/api/patterns';
+import type { QueryState } from '@/api/queryState';
+import { useRefreshStash } from '@/api/stash';
+import { useServices } from '@/services';
+
+interface DetailPhoto {
+  id?: number;
+  url: string;
+  thumbUrl: string | null;
+}
+
+interface PatternDetailState {
+  query: QueryState<Schemas['PatternDetail']>;
+  /** The same query, whose data is the row's summary until the record has loaded. */
+  summaryQuery: QueryState<Schemas['PatternSummary']>;
+  photos: DetailPhoto[];
+  openPhoto: (initialIndex: number) => void;
+  sharePattern: () => void;
+  refreshPattern: () => Promise<unknown>;
+}
+
+/** The first photo's preview is the row's image, which is already in the image cache. */
+function listPhotos(
+  summary: Schemas['PatternSummary'] | undefined,
+  detail: Schemas['PatternDetail'] | undefined,
+): DetailPhoto[] {
+  if (!summary?.photoUrl) return detail?.photos ?? [];
+  const [firstPhoto, ...otherPhotos] = detail?.photos ?? [];
+  return [
+    { id: firstPhoto?.id, url: summary.photoUrl, thumbUrl: summary.thumbUrl },
+    ...otherPhotos,
+  ];
+}
+
+export function usePatternDetail(
+  patternId: number,
+  rowSummary?: Schemas['PatternSummary'],
+): PatternDetailState {
+  const navigation = useNavigation();
+  const { sharing, crashReporter } = useServices();
+  const query = usePattern(patternId);
+  const refreshStash = useRefreshStash();
+  const {
+    data: detail,
+    error,
+    isPaused,
+    isFetching,
+    isEnabled,
+    isPlaceholderData,
+    refetch,
+  } = query;
+  const summary = detail?.summary ?? rowSummary;
+  const photos = useMemo(() => listPhotos(summary, detail), [summary, detail]);
+
+  return {
+    query,
+    summaryQuery: {
+      data: summary,
+      error,
+      isPaused,
+      isFetching,
+      isEnabled,
+      isPlaceholderData,
+      refetch,
+    },
+    photos,
+    openPhoto: (initialIndex) =>
+      navigation.navigate('PhotoViewer', { photos, initialIndex, hasRavelryIds: true }),
+    sharePattern: () => {
+      if (detail) sharing.shareText(detail.ravelryUrl).catch(crashReporter.reportError);
+    },
+    refreshPattern: () => Promise.all([refetch(), refreshStash()]),
+  };
+}

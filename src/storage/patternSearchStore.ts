@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { addRecentSearch } from '@/domain/search';
+
+import { createAccountStore } from './createStore';
+
+const patternSearchSchema = z.object({
+  /** Empty for the default order. */
+  groupOrder: z.array(z.string()),
+  selection: z.record(z.string(), z.array(z.string())),
+  isStashOnly: z.boolean(),
+  includesSmallerSizes: z.boolean(),
+  isInLibrary: z.boolean(),
+  sort: z.enum([
+    'best',
+    'popularNow',
+    'mostPopular',
+    'mostProjects',
+    'mostFavorites',
+    'newest',
+    'rating',
+  ]),
+  layout: z.enum(['list', 'grid']),
+  recentSearches: z.array(z.string()),
+});
+
+export type PatternSearchState = z.infer<typeof patternSearchSchema>;
+
+const NO_FILTERS = {
+  selection: {},
+  isStashOnly: false,
+  includesSmallerSizes: false,
+  isInLibrary: false,
+};
+
+export const usePatternSearchStore = createAccountStore<PatternSearchState>({
+  name: 'patternSearch',
+  schema: patternSearchSchema,
+  initialState: { ...NO_FILTERS, groupOrder: [], sort: 'best', layout: 'list', recentSearches: [] },
+  merge: (current, { groupOrder }) =>
+    groupOrder.length > 0 ? { ...current, groupOrder } : current,
+  summarize: ({ groupOrder }) => (groupOrder.length > 0 ? ['Filter order'] : []),
+});
+
+export function updatePatternSearch(changes: Partial<PatternSearchState>): void {
+  usePatternSearchStore.setState(changes);
+}
+
+export function clearPatternFilters(): void {
+  updatePatternSearch(NO_FILTERS);
+}
+
+export function rememberPatternSearch(query: string): void {
+  usePatternSearchStore.setState(({ recentSearches }) => ({
+    recentSearches: addRecentSearch(recentSearches, query),
+  }));
+}
