@@ -40,8 +40,14 @@ export function PatternDetailScreen({ route }: RootScreenProps<'PatternDetail'>)
                 disabled={!detail}
                 onPress={sharePattern}
               />
-<FavoriteButton kind="pattern" remoteId={patternId} title={pattern.name} thumbUrl={pattern.thumbUrl} variant={variant} />
-</>
+              <FavoriteButton
+                kind="pattern"
+                remoteId={patternId}
+                title={pattern.name}
+                thumbUrl={pattern.thumbUrl}
+                variant={variant}
+              />
+            </>
           )}
           banner={<ConnectionBanner />}
           footer={<PatternActionBar pattern={pattern} hasDownload={detail?.hasDownload ?? false} />}
