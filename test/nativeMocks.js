@@ -15,6 +15,11 @@ jest.mock('@react-native-community/netinfo', () =>
 // MMKV uses its own in-memory implementation under Jest, but still imports Nitro.
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 
+// Metro bundles this package's source; its `main` build has worklets in an obsolete format.
+jest.mock('react-native-draggable-flatlist', () =>
+  jest.requireActual('react-native-draggable-flatlist/src'),
+);
+
 // FlashList renders no rows until it has measured a non-empty viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 844 };

@@ -56,6 +56,8 @@ test('search and filters', async ({ page, signIn, captureScreen }) => {
   await pressButton(page, 'Move Yarn weight');
   await captureScreen('patterns-move-menu');
   await pressButton(page, 'Move to top');
+  await page.getByText(/^Hold a handle/).scrollIntoViewIfNeeded();
+  await captureScreen('patterns-filters-end');
   await pressButton(page, 'Show results');
 
   await searchPatterns(page, 'lace balaclava');

@@ -66,7 +66,7 @@ export function usePatternSearch(search: PatternSearch): PatternSearchQuery {
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
-    staleTime: CATALOG_STALE_TIME_MS,
+    staleTime: search.isInLibrary ? 0 : CATALOG_STALE_TIME_MS,
   });
 }
 

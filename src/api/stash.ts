@@ -72,12 +72,10 @@ function recordStashDetails(
   );
 }
 
-/** Shows no error toast, because most screens use the stash only for a badge. */
 export function useStash(): Stash {
   const api = useApi();
   const query = useQuery({
     ...PERMANENT_QUERY,
-    meta: { ...PERMANENT_QUERY.meta, isSilent: true },
     queryKey: STASH_KEY,
     queryFn: () => getData(api.GET('/stash')),
     staleTime: STASH_STALE_TIME_MS,

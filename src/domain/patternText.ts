@@ -25,10 +25,12 @@ export function formatPrice({ isFree, price }: Pick<PatternSummary, 'isFree' | '
   return priceFormat.format(amount);
 }
 
-/** Returns, for example, "22 sts × 30 rows = 4 in". */
-export function formatGauge({ stitches, rows, inches }: Schemas['Gauge']): string {
-  const rowText = rows === null ? '' : ` × ${rows} rows`;
-  return `${stitches} sts${rowText} = ${inches} in`;
+export function formatStitchGauge({ stitches, inches }: Schemas['Gauge']): string {
+  return `${stitches} sts = ${inches} in`;
+}
+
+export function formatRowGauge({ rows, inches }: Schemas['Gauge']): string | null {
+  return rows === null ? null : `${rows} rows = ${inches} in`;
 }
 
 /** `difficulty` is the members' average, from 1 to 10. */

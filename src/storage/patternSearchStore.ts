@@ -26,7 +26,12 @@ const patternSearchSchema = z.object({
 
 export type PatternSearchState = z.infer<typeof patternSearchSchema>;
 
-const NO_FILTERS = {
+export type PatternFilters = Pick<
+  PatternSearchState,
+  'selection' | 'isStashOnly' | 'includesSmallerSizes' | 'isInLibrary'
+>;
+
+export const NO_FILTERS: PatternFilters = {
   selection: {},
   isStashOnly: false,
   includesSmallerSizes: false,

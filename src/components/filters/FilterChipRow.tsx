@@ -20,6 +20,10 @@ interface FilterChipRowProps {
   selection: FilterSelection;
   onChange: (selection: FilterSelection) => void;
   onOpenFilters: () => void;
+  /** The number of applied filters that are not in `selection`. */
+  otherFilterCount?: number;
+  /** A chip after the unused groups. */
+  lastChip?: ReactNode;
   /** Chips between the applied values and the unused groups. */
   children?: ReactNode;
 }
@@ -30,10 +34,12 @@ export function FilterChipRow({
   selection,
   onChange,
   onOpenFilters,
+  otherFilterCount = 0,
+  lastChip,
   children,
 }: FilterChipRowProps): ReactElement {
   const [openGroup, setOpenGroup] = useState<FilterGroup | null>(null);
-  const selectedCount = countSelectedValues(selection);
+  const selectedCount = countSelectedValues(selection) + otherFilterCount;
 
   function renderAppliedValues(group: FilterGroup): ReactElement[] {
     const values = selection[group.key] ?? [];
@@ -67,6 +73,7 @@ export function FilterChipRow({
               onPress={() => (group.options.length > 0 ? setOpenGroup(group) : onOpenFilters())}
             />
           ))}
+        {lastChip}
       </ChipRow>
       {openGroup && (
         <FilterOptionSheet

@@ -9,10 +9,10 @@ import { Card } from '@/components/common/Card';
 import { FactGrid } from '@/components/common/FactGrid';
 import { MarkdownView } from '@/components/common/markdown/MarkdownView';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { formatDifficulty } from '@/domain/patternText';
+import { formatDifficulty, formatRowGauge } from '@/domain/patternText';
 import { formatCount } from '@/domain/text';
+import { useOpenInBrowser } from '@/hooks/links/useOpenInBrowser';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
-import { useServices } from '@/services';
 
 /** The remaining facts, the designer's notes and the credit. Memoized, as notes can be long. */
 export const PatternAboutSection = memo(function PatternAboutSection({
@@ -22,7 +22,7 @@ export const PatternAboutSection = memo(function PatternAboutSection({
 }): ReactElement {
   const navigation = useNavigation();
   const openLink = useOpenLink();
-  const { browser, crashReporter } = useServices();
+  const openInBrowser = useOpenInBrowser();
   const { summary, sizesText, difficulty, ratingCount, favoriteCount, languages, gauge } = detail;
   const facts = [
     {
@@ -38,6 +38,7 @@ export const PatternAboutSection = memo(function PatternAboutSection({
           ? null
           : `${summary.rating.toFixed(1)} · ${formatCount(ratingCount, 'vote')}`,
     },
+    { label: 'Row gauge', value: gauge && formatRowGauge(gauge) },
     { label: 'Gauge stitch', value: gauge?.stitchPattern },
     { label: 'Languages', value: languages.join(', ') },
     { label: 'Favorited by', value: formatCount(favoriteCount, 'member') },
@@ -72,8 +73,7 @@ export const PatternAboutSection = memo(function PatternAboutSection({
         icon={ExternalLinkIcon}
         label="View on Ravelry"
         className="self-center"
-        // `openLink` would resolve this URL to the current screen.
-        onPress={() => void browser.openUrl(detail.ravelryUrl).catch(crashReporter.reportError)}
+        onPress={() => openInBrowser(detail.ravelryUrl)}
       />
     </>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/client';
 import { Card } from '@/components/common/Card';
 import { FactGrid } from '@/components/common/FactGrid';
-import { formatGauge, getNeedleHeading } from '@/domain/patternText';
+import { formatStitchGauge, getNeedleHeading } from '@/domain/patternText';
 import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 
 interface PatternFactsProps {
@@ -23,7 +23,7 @@ export function PatternFacts({ pattern, detail }: PatternFactsProps): ReactEleme
             label: 'Yardage',
             value: formatRange(pattern.minYards, pattern.maxYards) ?? 'Not given',
           },
-          { label: 'Gauge', value: detail?.gauge && formatGauge(detail.gauge) },
+          { label: 'Gauge', value: detail?.gauge && formatStitchGauge(detail.gauge) },
           {
             label: getNeedleHeading(needles),
             value: needles.map(({ label }) => label).join('\n'),

@@ -24,6 +24,13 @@ export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProp
   const [isSortMenuVisible, setIsSortMenuVisible] = useState(false);
   const isGrid = layout === 'grid';
 
+  const libraryChip = (
+    <Chip
+      label="In my library"
+      isSelected={isInLibrary}
+      onPress={() => updatePatternSearch({ isInLibrary: !isInLibrary })}
+    />
+  );
   const actions = (
     <>
       <IconButton icon={ArrowDownUpIcon} label="Sort" onPress={() => setIsSortMenuVisible(true)} />
@@ -48,6 +55,8 @@ export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProp
           selection={selection}
           onChange={(nextSelection) => updatePatternSearch({ selection: nextSelection })}
           onOpenFilters={() => navigation.navigate('PatternFilters')}
+          otherFilterCount={Number(isStashOnly) + Number(isInLibrary)}
+          lastChip={!isInLibrary && libraryChip}
         >
           <Chip
             label="Fits my stash"
@@ -61,11 +70,7 @@ export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProp
               onPress={() => updatePatternSearch({ includesSmallerSizes: !includesSmallerSizes })}
             />
           )}
-          <Chip
-            label="In my library"
-            isSelected={isInLibrary}
-            onPress={() => updatePatternSearch({ isInLibrary: !isInLibrary })}
-          />
+          {isInLibrary && libraryChip}
         </FilterChipRow>
       </MainTabHeader>
       <OptionMenu

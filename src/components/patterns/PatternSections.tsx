@@ -3,6 +3,7 @@ import { type ReactElement, useDeferredValue } from 'react';
 import type { Schemas } from '@/api/client';
 import type { QueryState } from '@/api/queryState';
 import { QueryFallback } from '@/components/data/QueryFallback';
+import { ProjectStrip } from '@/components/projects/ProjectStrip';
 
 import { PatternAboutSection } from './PatternAboutSection';
 import { StashMatchSection } from './StashMatchSection';
@@ -21,6 +22,7 @@ export function PatternSections({ pattern, query }: PatternSectionsProps): React
     <>
       <YarnNeededSection pattern={pattern} detail={query.data} />
       <StashMatchSection pattern={pattern} />
+      <ProjectStrip patternId={pattern.id} />
       {query.data ? (
         <PatternAboutSection detail={query.data} />
       ) : (

@@ -2,7 +2,7 @@ import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
 import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLineIcon from 'lucide-react-native/icons/arrow-up-to-line';
 import GripVerticalIcon from 'lucide-react-native/icons/grip-vertical';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
@@ -23,6 +23,8 @@ interface ReorderableFilterGroupsProps {
   selection: FilterSelection;
   onValuesChange: (groupKey: string, values: string[]) => void;
   onReorder: (groupKeys: string[]) => void;
+  /** A card under the groups, which cannot be moved. */
+  footer: ReactNode;
 }
 
 /** Holding a group's handle drags it; tapping the handle offers the same moves in a menu. */
@@ -31,6 +33,7 @@ export function ReorderableFilterGroups({
   selection,
   onValuesChange,
   onReorder,
+  footer,
 }: ReorderableFilterGroupsProps): ReactElement {
   const { haptics } = useServices();
   const [menuGroupKey, setMenuGroupKey] = useState<string | null>(null);
@@ -74,9 +77,12 @@ export function ReorderableFilterGroups({
         onDragBegin={() => haptics.play('light')}
         onDragEnd={({ from, to }) => from !== to && onReorder(moveItem(groupKeys, from, to))}
         ListFooterComponent={
-          <AppText variant="caption" className="p-4 text-center">
-            Hold a handle and drag, or tap it, to put the filters you use most at the top.
-          </AppText>
+          <View className="gap-4 px-4 pb-4 pt-3">
+            {footer}
+            <AppText variant="caption" className="text-center">
+              Hold a handle and drag, or tap it, to put the filters you use most at the top.
+            </AppText>
+          </View>
         }
       />
       {menuIndex >= 0 && (

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { findRavelryUrl } from '@/domain/links';
 import { normalizeQuery } from '@/domain/search';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
 
 const DEBOUNCE_DELAY_MS = 300;
-const RAVELRY_LINK_PATTERN = /https?:\/\/(?:www\.)?(?:ravelry\.com|ravel\.me)\/\S+/i;
 
 export interface SearchInput {
   /** Spread into a SearchField. */
@@ -38,7 +38,7 @@ export function useSearchInput(onSubmit?: (query: string) => void): SearchInput 
 
   function submit(submittedText: string): void {
     Keyboard.dismiss();
-    const link = RAVELRY_LINK_PATTERN.exec(submittedText)?.[0];
+    const link = findRavelryUrl(submittedText);
     const nextQuery = link ? '' : normalizeQuery(submittedText);
     setText(nextQuery);
     setQuery(nextQuery);
@@ -48,7 +48,7 @@ export function useSearchInput(onSubmit?: (query: string) => void): SearchInput 
 
   function changeText(nextText: string): void {
     const isPasted = nextText.length > text.length + 1;
-    if (isPasted && RAVELRY_LINK_PATTERN.test(nextText)) return submit(nextText);
+    if (isPasted && findRavelryUrl(nextText)) return submit(nextText);
     setText(nextText);
     if (nextText === '') setQuery('');
   }

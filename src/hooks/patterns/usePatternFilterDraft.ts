@@ -1,29 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { type FilterSelection, setGroupValues } from '@/domain/filters';
-import { updatePatternSearch, usePatternSearchStore } from '@/storage/patternSearchStore';
+import { setGroupValues } from '@/domain/filters';
+import {
+  NO_FILTERS,
+  type PatternFilters,
+  updatePatternSearch,
+  usePatternSearchStore,
+} from '@/storage/patternSearchStore';
 
 interface PatternFilterDraft {
-  selection: FilterSelection;
+  filters: PatternFilters;
+  changeFilters: (changes: Partial<PatternFilters>) => void;
   setValues: (groupKey: string, values: string[]) => void;
-  clearSelection: () => void;
-  applySelection: () => void;
+  clearFilters: () => void;
+  applyFilters: () => void;
 }
 
-/** The Filters screen's selection, which reaches the search only through `applySelection`. */
+function getAppliedFilters(): PatternFilters {
+  const { selection, isStashOnly, includesSmallerSizes, isInLibrary } =
+    usePatternSearchStore.getState();
+  return { selection, isStashOnly, includesSmallerSizes, isInLibrary };
+}
+
+/** The Filters screen's state, which reaches the search only through `applyFilters`. */
 export function usePatternFilterDraft(): PatternFilterDraft {
   const navigation = useNavigation();
-  const [selection, setSelection] = useState<FilterSelection>(
-    () => usePatternSearchStore.getState().selection,
-  );
+  const [filters, setFilters] = useState(getAppliedFilters);
   return {
-    selection,
+    filters,
+    changeFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
     setValues: (groupKey, values) =>
-      setSelection((current) => setGroupValues(current, groupKey, values)),
-    clearSelection: () => setSelection({}),
-    applySelection: () => {
-      updatePatternSearch({ selection });
+      setFilters((current) => ({
+        ...current,
+        selection: setGroupValues(current.selection, groupKey, values),
+      })),
+    clearFilters: () => setFilters(NO_FILTERS),
+    applyFilters: () => {
+      updatePatternSearch(filters);
       navigation.goBack();
     },
   };

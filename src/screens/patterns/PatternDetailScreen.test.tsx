@@ -142,7 +142,9 @@ test('Share sends the link to the pattern on Ravelry', async () => {
 });
 
 test('the photo viewer requests the large rendition of the opened photo', async () => {
-  const app = await renderDetail(SCARF);
+  const app = await renderDetail(SCARF, [], {
+    'GET /photos/{photoId}/large': { url: 'https://images.test/large.jpg' },
+  });
 
   await app.user.press(await findButton(/^Photo 1 of 1/));
 

@@ -32,14 +32,15 @@ export function PatternDetailScreen({ route }: RootScreenProps<'PatternDetail'>)
           onPhotoPress={openPhoto}
           renderActions={(variant) => (
             <>
-              <IconButton
-                icon={Share2Icon}
-                iconSize={22}
-                label="Share"
-                variant={variant}
-                disabled={!detail}
-                onPress={sharePattern}
-              />
+              {detail && (
+                <IconButton
+                  icon={Share2Icon}
+                  iconSize={22}
+                  label="Share"
+                  variant={variant}
+                  onPress={sharePattern}
+                />
+              )}
               <FavoriteButton
                 kind="pattern"
                 remoteId={patternId}

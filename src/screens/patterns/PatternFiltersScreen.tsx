@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { FilterScreenLayout } from '@/components/filters/FilterScreenLayout';
+import { PersonalFilterCard } from '@/components/patterns/PersonalFilterCard';
 import { ReorderableFilterGroups } from '@/components/patterns/ReorderableFilterGroups';
 import { useOrderedFilterGroups } from '@/hooks/patterns/useOrderedFilterGroups';
 import { usePatternFilterDraft } from '@/hooks/patterns/usePatternFilterDraft';
@@ -21,15 +22,16 @@ export function PatternFiltersScreen(): ReactElement {
           onPress={() => updatePatternSearch({ groupOrder: [] })}
         />
       }
-      onClear={draft.clearSelection}
-      onApply={draft.applySelection}
+      onClear={draft.clearFilters}
+      onApply={draft.applyFilters}
     >
       {() => (
         <ReorderableFilterGroups
           groups={groups}
-          selection={draft.selection}
+          selection={draft.filters.selection}
           onValuesChange={draft.setValues}
           onReorder={(groupOrder) => updatePatternSearch({ groupOrder })}
+          footer={<PersonalFilterCard filters={draft.filters} onChange={draft.changeFilters} />}
         />
       )}
     </FilterScreenLayout>
