@@ -77,3 +77,14 @@ export function formatAnnouncement(counter: Counter): string {
     ...repeats.map((repeat) => `${repeat.name}: ${formatRepeatPosition(repeat, count)}`),
   ].join('. ');
 }
+
+/** Names everything that the deletion of `counter` removes. */
+export function formatCounterDeletion({ name, count, repeats, reminders }: Counter): string {
+  const dependents = [
+    ...(repeats.length > 0 ? [formatCount(repeats.length, 'repeat')] : []),
+    ...(reminders.length > 0 ? [formatCount(reminders.length, 'reminder')] : []),
+  ];
+  const consequence =
+    dependents.length > 0 ? `Its ${dependents.join(' and ')} will be deleted too. ` : '';
+  return `“${name}” is on row ${count.row}. ${consequence}This can’t be undone.`;
+}

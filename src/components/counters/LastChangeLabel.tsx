@@ -1,0 +1,32 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { formatLastChange } from '@/domain/counters/labels';
+import type { RowChange } from '@/domain/counters/model';
+import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
+
+const REFRESH_INTERVAL_MS = 1000;
+
+/** Answers "did I count that row?". Touches pass through to the tap zones. */
+export function LastChangeLabel({ change }: { change: RowChange | null }): ReactElement {
+  const [now, setNow] = useState(() => new Date());
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date()), REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <View pointerEvents="none" className="px-4">
+      <AppText
+        variant="secondary"
+        color="text"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="text-center"
+      >
+        {change ? formatLastChange(change, now) : 'Tap the right side to count a row'}
+      </AppText>
+    </View>
+  );
+}
