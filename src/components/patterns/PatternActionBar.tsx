@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/client';
 import { BottomActionBar } from '@/components/common/BottomActionBar';
 import { Button } from '@/components/common/Button';
+import { PdfButton } from '@/components/library/PdfButton';
 import { toProjectCraft } from '@/domain/patternText';
 
 interface PatternActionBarProps {
@@ -12,7 +13,7 @@ interface PatternActionBarProps {
   hasDownload: boolean;
 }
 
-export function PatternActionBar({ pattern }: PatternActionBarProps): ReactElement {
+export function PatternActionBar({ pattern, hasDownload }: PatternActionBarProps): ReactElement {
   const navigation = useNavigation();
   const patternId = pattern.id;
   return (
@@ -20,12 +21,14 @@ export function PatternActionBar({ pattern }: PatternActionBarProps): ReactEleme
       <Button
         variant="secondary"
         label="Projects"
+        className="grow px-2"
         onPress={() => navigation.navigate('ProjectGallery', { patternId })}
       />
+      {hasDownload && <PdfButton patternId={patternId} className="grow px-2" />}
       <Button
         label="Cast on"
         icon={PlusIcon}
-        className="grow px-3"
+        className="grow-[2] px-2"
         onPress={() =>
           navigation.navigate('CastOn', {
             patternId,

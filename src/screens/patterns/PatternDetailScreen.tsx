@@ -6,6 +6,7 @@ import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { DataDetail } from '@/components/data/DataDetail';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
+import { QueueButton } from '@/components/library/QueueButton';
 import { PatternActionBar } from '@/components/patterns/PatternActionBar';
 import { PatternFacts } from '@/components/patterns/PatternFacts';
 import { PatternHeading } from '@/components/patterns/PatternHeading';
@@ -41,6 +42,7 @@ export function PatternDetailScreen({ route }: RootScreenProps<'PatternDetail'>)
                   onPress={sharePattern}
                 />
               )}
+              <QueueButton patternId={patternId} variant={variant} />
               <FavoriteButton
                 kind="pattern"
                 remoteId={patternId}
