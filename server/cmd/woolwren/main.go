@@ -38,7 +38,21 @@ func run() error {
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel}))
 	redis.SetLogger(redisLogger{logger})
+	return runCommand(ctx, config, logger, os.Args[1:])
+}
 
+func runCommand(ctx context.Context, config app.Config, logger *slog.Logger, arguments []string) error {
+	switch {
+	case len(arguments) == 0:
+		return serveAPI(ctx, config, logger)
+	case arguments[0] == eraseCommand:
+		return eraseMember(ctx, config, logger, arguments[1:])
+	default:
+		return errUsage
+	}
+}
+
+func serveAPI(ctx context.Context, config app.Config, logger *slog.Logger) error {
 	server, err := app.New(ctx, config, logger, time.Now)
 	if err != nil {
 		return err

@@ -87,6 +87,9 @@ func (a *App) Jobs() *jobs.Queue { return a.jobs }
 // Events returns the instance's event hub.
 func (a *App) Events() *events.Hub { return a.events }
 
+// Eraser returns the eraser with which every area has registered.
+func (a *App) Eraser() *account.Eraser { return a.eraser }
+
 func (a *App) wireStorage(ctx context.Context) (err error) {
 	if a.keyring, err = keyring.New(a.config.TokenKeys); err != nil {
 		return fmt.Errorf("TOKEN_KEYS is invalid: %w", err)
