@@ -29,11 +29,12 @@ export function syncAccountScope(
       return;
     }
 
-    closeScope();
     if (scope && status === 'signedOut') {
       purgeQueryCache(scope.account.userId);
       void Image.clearDiskCache();
+      void Image.clearMemoryCache();
     }
+    closeScope();
     if (account) {
       const credentials = sessionManager.getCredentials(account.userId);
       useAccountScopeStore.setState({

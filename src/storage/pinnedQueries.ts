@@ -9,11 +9,15 @@ const usePinnedQueries = createAccountStore({
   initialState: { queryHashes: [] },
 });
 
-export function isQueryPinned(queryHash: string): boolean {
-  return usePinnedQueries.getState().queryHashes.includes(queryHash);
+export function getPinnedQueryHashes(): string[] {
+  return usePinnedQueries.getState().queryHashes;
 }
 
-/** Exempts one cached query from eviction, such as the pattern of a downloaded PDF. */
+export function isQueryPinned(queryHash: string): boolean {
+  return getPinnedQueryHashes().includes(queryHash);
+}
+
+/** Exempts one cached query from eviction and sign-out, such as a downloaded PDF's pattern. */
 export function pinQuery(queryKey: QueryKey): void {
   const queryHash = hashKey(queryKey);
   if (isQueryPinned(queryHash)) return;

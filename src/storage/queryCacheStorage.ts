@@ -1,7 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 import { cacheStorage, removeKeysWithPrefix } from './mmkv';
-import { isQueryPinned } from './pinnedQueries';
+import { getPinnedQueryHashes, isQueryPinned } from './pinnedQueries';
 
 /** Limit for one account's browsing history, in characters of JSON. */
 export const MAX_HISTORY_SIZE = 3_000_000;
@@ -78,6 +78,20 @@ export function createQueryCacheStorage(userId: number): QueryCacheStorage {
   };
 }
 
-export function purgeQueryCache(userId: number): void {
+/** Removes every cached query of `userId`, pinned ones included. */
+export function eraseQueryCache(userId: number): void {
   removeKeysWithPrefix(cacheStorage, `${userId}/`);
+}
+
+/** Keeps only the pinned queries. `userId` must be the active account, which holds the pins. */
+export function purgeQueryCache(userId: number): void {
+  const storage = createQueryCacheStorage(userId);
+  const pinnedQueries = getPinnedQueryHashes().map((queryHash) => ({
+    queryHash,
+    query: storage.readHistoryQuery(queryHash),
+  }));
+  eraseQueryCache(userId);
+  for (const { queryHash, query } of pinnedQueries) {
+    if (query) storage.writeHistoryQuery(queryHash, query);
+  }
 }

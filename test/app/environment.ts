@@ -7,6 +7,7 @@ import { useConnectionStore } from '@/api/connection';
 import { activateAccount } from '@/storage/createStore';
 import { cacheStorage, dataStorage } from '@/storage/mmkv';
 
+import './actTimers';
 import { abortPendingRequests } from './apiStub';
 import { installSocketStub } from './socketStub';
 
@@ -44,6 +45,7 @@ beforeEach(() => {
   activateAccount(null);
   installSocketStub();
   jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 
   isConnected = true;
   onlineManager.setOnline(true);
