@@ -2,11 +2,13 @@ import './global.css';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/common/ToastHost';
+import { RecoveryScreen } from '@/components/errors/RecoveryScreen';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { SessionProvider } from '@/providers/SessionProvider';
 import { ThemeProvider } from '@/providers/ThemeProvider';
@@ -29,7 +31,12 @@ export function App({ services }: { services: Services }): ReactElement {
               hasHigherContrast={hasHigherContrast}
             >
               <SessionProvider>
-                <RootNavigator />
+                <ErrorBoundary
+                  FallbackComponent={RecoveryScreen}
+                  onError={(error) => services.crashReporter.reportError(error)}
+                >
+                  <RootNavigator />
+                </ErrorBoundary>
               </SessionProvider>
               <ToastHost />
             </ThemeProvider>

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
-import type { Billing, Entitlement, Product } from '@/services/billing';
+import type { Entitlement, Product } from '@/domain/subscription';
+import type { Billing } from '@/services/billing';
 
 export const STORE_STATES = [
   'new',

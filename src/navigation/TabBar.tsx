@@ -72,7 +72,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View>
-      <AdSlot />
+      <AdSlot isAboveTabBar />
       <View
         className="border-t border-border bg-surface"
         style={{

@@ -1,19 +1,4 @@
-/** The annual ad-free subscription. */
-export interface Product {
-  productId: string;
-  /** The price per year as the store formats it, such as "$9.99". */
-  displayPrice: string;
-  /** 0 if the store offers this customer no free trial. */
-  trialDays: number;
-}
-
-export interface Entitlement {
-  adFree: boolean;
-  productId: string;
-  /** An ISO 8601 instant: the end of the trial or of the paid period. It is past once expired. */
-  expiresAt: string | null;
-  inTrial: boolean;
-}
+import type { Entitlement, Product } from '@/domain/subscription';
 
 export type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }
