@@ -17,11 +17,17 @@ import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
 
 import { AdjustableCount } from './AdjustableCount';
 
+interface CounterBarProps {
+  projectId: number;
+  /** The distance between the bar and its reminders, which leaves room for a floating toolbar. */
+  reminderOffset?: number;
+}
+
 /**
  * The project's active counter as a screen footer; it applies the bottom safe-area inset.
  * Reminders overlay the content above it, so that the content never resizes between rows.
  */
-export function CounterBar({ projectId }: { projectId: number }): ReactElement {
+export function CounterBar({ projectId, reminderOffset = 8 }: CounterBarProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const counter = useActiveCounter(projectId);
   const actions = useCounterActions(projectId);
@@ -34,16 +40,22 @@ export function CounterBar({ projectId }: { projectId: number }): ReactElement {
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: bottom }}>
       {reminderTexts.length > 0 && (
-        <View className="pointer-events-none absolute inset-x-0 bottom-full flex-row items-center justify-center gap-2 bg-primary-tint px-4 py-2">
-          <Icon icon={BellRingIcon} size={18} color="on-tint" />
-          <AppText
-            variant="label"
-            color="on-tint"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            className="shrink"
-          >
-            {reminderTexts.join(' · ')}
-          </AppText>
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-0 bottom-full items-center px-4"
+          style={{ paddingBottom: reminderOffset }}
+        >
+          <View className="max-w-full flex-row items-center gap-2 rounded-card bg-primary px-4 py-2">
+            <Icon icon={BellRingIcon} size={18} color="on-primary" />
+            <AppText
+              variant="label"
+              color="on-primary"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="shrink"
+            >
+              {reminderTexts.join(' · ')}
+            </AppText>
+          </View>
         </View>
       )}
       <View className="w-full max-w-content flex-row items-center gap-3 self-center px-4 py-2">

@@ -32,13 +32,12 @@ export function CounterScreen({ navigation, route }: RootScreenProps<'Counter'>)
                 label="Reminders"
                 onPress={() => navigation.navigate('Reminders', { projectId })}
               />
-              {patternId !== undefined && (
-                <IconButton
-                  icon={FileTextIcon}
-                  label="Pattern PDF"
-                  onPress={() => navigation.navigate('PatternPdf', { patternId, projectId })}
-                />
-              )}
+
+              <IconButton
+                icon={FileTextIcon}
+                label="Pattern PDF"
+                onPress={() => navigation.navigate('PatternPdf', { patternId, projectId })}
+              />
             </>
           }
         />
