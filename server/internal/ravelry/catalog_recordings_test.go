@@ -70,6 +70,7 @@ func checkPatternShow(t *testing.T, r recording) {
 
 	require.NoError(t, err)
 	checkPattern(t, r, expected.ID, pattern)
+	checkPatternDownloads(t, r)
 }
 
 func checkPattern(t *testing.T, r recording, id int64, pattern ravelry.Pattern) {
