@@ -8,7 +8,11 @@ import type { NextPage } from '@/hooks/common/useNextPage';
 
 const FAILURE_MESSAGES = { offline: 'Connect to see more.', failed: 'Couldn’t load more.' };
 
-export function NextPageFooter({ nextPage }: { nextPage: NextPage }): ReactElement | null {
+export function NextPageFooter({
+  nextPage,
+}: {
+  nextPage: Pick<NextPage, 'status' | 'loadPage'>;
+}): ReactElement | null {
   const { status, loadPage } = nextPage;
   if (status === 'none') return null;
   if (status === 'loading') return <LoadingIndicator label="Loading more…" />;

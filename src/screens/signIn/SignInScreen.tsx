@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
+import { LegalConsent } from '@/components/legal/LegalConsent';
 import { Mosaic } from '@/components/signIn/Mosaic';
 import { DATA_USE_NOTICE, INDEPENDENCE_NOTICE } from '@/constants/notices';
 import { useExitOnBack } from '@/hooks/signIn/useExitOnBack';
@@ -14,7 +15,7 @@ import { useSignIn } from '@/hooks/signIn/useSignIn';
 import { useContentWidth } from '@/styles/layout';
 
 /** The approximate heights, at the default text size, that the mosaic must leave free. */
-const TEXT_HEIGHT = 380;
+const TEXT_HEIGHT = 430;
 const NOTICE_HEIGHT = 80;
 const MAX_MOSAIC_ROW_COUNT = 3;
 
@@ -54,6 +55,7 @@ export function SignInScreen(): ReactElement {
           <AppText variant="caption" className="text-center">
             {DATA_USE_NOTICE}
           </AppText>
+          <LegalConsent />
         </View>
       </ScreenScrollView>
     </Screen>

@@ -12,6 +12,9 @@ const INITIAL_SIZE = { width: 640, height: 480 };
 /** Taller images are letterboxed, so that one cannot fill several screens. */
 const MIN_ASPECT_RATIO = 0.5;
 
+/** Sizes by URL, so that a recycled list cell does not change height a second time. */
+const loadedSizes = new Map<string, typeof INITIAL_SIZE>();
+
 interface MarkdownImageProps {
   image: ImageBlock;
   onPress?: () => void;
@@ -19,7 +22,7 @@ interface MarkdownImageProps {
 
 /** Shows an image at its own aspect ratio, never wider than its pixel width. */
 export function MarkdownImage({ image, onPress }: MarkdownImageProps): ReactElement {
-  const [size, setSize] = useState(INITIAL_SIZE);
+  const [size, setSize] = useState(loadedSizes.get(image.url) ?? INITIAL_SIZE);
   const label = image.description || 'Image';
   const photo = (
     <Photo
@@ -28,7 +31,9 @@ export function MarkdownImage({ image, onPress }: MarkdownImageProps): ReactElem
       placeholderIcon={ImageOffIcon}
       contentFit="contain"
       onLoad={({ source: { width, height } }) => {
-        if (width > 0 && height > 0) setSize({ width, height });
+        if (width <= 0 || height <= 0) return;
+        loadedSizes.set(image.url, { width, height });
+        setSize({ width, height });
       }}
       className={mergeClassNames('w-full', size !== INITIAL_SIZE && 'bg-transparent')}
       style={{

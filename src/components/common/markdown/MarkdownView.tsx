@@ -13,6 +13,12 @@ interface MarkdownHandlers {
   onImagePress?: (url: string) => void;
 }
 
+interface MarkdownViewProps extends MarkdownHandlers {
+  source: string;
+  /** The page that relative image paths belong to. The default is Ravelry's website. */
+  imageBaseUrl?: string;
+}
+
 interface BlockOptions extends MarkdownHandlers {
   isQuoted?: boolean;
 }
@@ -99,8 +105,9 @@ function renderBlocks(blocks: Block[], options: BlockOptions): ReactElement[] {
 /** Renders members' Markdown and simple HTML as native views. */
 export function MarkdownView({
   source,
+  imageBaseUrl,
   ...handlers
-}: MarkdownHandlers & { source: string }): ReactElement {
-  const blocks = useMemo(() => parseMarkdown(source), [source]);
+}: MarkdownViewProps): ReactElement {
+  const blocks = useMemo(() => parseMarkdown(source, imageBaseUrl), [source, imageBaseUrl]);
   return <View className="gap-2.5">{renderBlocks(blocks, handlers)}</View>;
 }

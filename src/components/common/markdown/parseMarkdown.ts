@@ -12,6 +12,7 @@ interface ParseContext {
   /** The number of enclosing quotes, lists and tables. */
   depth: number;
   isPreformatted: boolean;
+  imageBaseUrl: string;
 }
 
 const BASE_URL = 'https://www.ravelry.com';
@@ -58,13 +59,13 @@ const TAG_FORMATS = new Map<string, SpanFormat>([
 ]);
 
 /** Returns `reference` as an absolute URL, or undefined unless it is a valid http or https URL. */
-function resolveWebUrl(reference = ''): string | undefined {
+function resolveWebUrl(reference = '', baseUrl = BASE_URL): string | undefined {
   const normalizedReference = restoreAsterisks(reference)
     .trim()
     .replace(/^www\./i, 'https://www.');
   if (normalizedReference === '') return undefined;
   try {
-    const url = new URL(normalizedReference, BASE_URL);
+    const url = new URL(normalizedReference, baseUrl);
     return url.protocol === 'https:' || url.protocol === 'http:' ? url.href : undefined;
   } catch {
     return undefined;
@@ -143,7 +144,7 @@ function parseNode(node: HtmlNode, parentContext: ParseContext): (Block | Span)[
   if (node.name === 'br') return [{ text: '\n' }];
   if (node.name === 'hr') return [{ type: 'rule' }];
   if (node.name === 'img') {
-    const url = resolveWebUrl(node.attribs.src);
+    const url = resolveWebUrl(node.attribs.src, parentContext.imageBaseUrl);
     const description = restoreAsterisks(node.attribs.alt ?? '');
     return url ? [{ type: 'image', url, description, linkUrl: parentContext.format.linkUrl }] : [];
   }
@@ -195,10 +196,10 @@ function parseBlocks(nodes: HtmlNode[], context: ParseContext): Block[] {
 }
 
 /** Parses Markdown with embedded HTML into blocks that hold only text, formats and web URLs. */
-export function parseMarkdown(source: string): Block[] {
+export function parseMarkdown(source: string, imageBaseUrl = BASE_URL): Block[] {
   try {
     const { children } = parseDocument(convertMarkdownToHtml(source));
-    return parseBlocks(children, { format: {}, depth: 0, isPreformatted: false });
+    return parseBlocks(children, { format: {}, depth: 0, isPreformatted: false, imageBaseUrl });
   } catch {
     // Thousands of nested quotes or tags overflow the stack; one such post must not break a topic.
     return createParagraphs([{ text: source }]);

@@ -1,0 +1,54 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** Records of dev/seed/boards.json. */
+export const SOCK_ALONG = { id: 4001, title: 'January sock-along' };
+export const LONG_TOPIC = { id: 4003, title: 'The never-ending sock chat' };
+export const VARIED_TOPIC = { id: 4004, title: 'Heel flap or short-row heel' };
+export const LOCKED_TOPIC = { id: 4005, title: 'December sock-along' };
+
+export const POSTS_ROUTE = 'GET /topics/{id}/posts.json';
+export const REPLY_ROUTE = 'POST /topics/{id}/reply.json';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getPostMenu(page: Page, postNumber: number): Locator {
+  return getButton(page, `Actions for post ${postNumber}`);
+}
+
+export function getReplyInput(page: Page): Locator {
+  return page.getByRole('textbox', { name: 'Reply' });
+}
+
+export function getTopicRow(page: Page, { title }: { title: string }): Locator {
+  return getButton(page, new RegExp(`^${title}`));
+}
+
+export async function openSockBoard(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Boards' }).click();
+  await getButton(page, /^Sock Knitters Circle/).click();
+}
+
+export async function openTopic(page: Page, topic: { title: string }): Promise<void> {
+  await getTopicRow(page, topic).click();
+  await expect(getButton(page, /^Actions for post/).first()).toBeAttached();
+}
+
+export async function jumpTo(page: Page, target: string): Promise<void> {
+  await getButton(page, 'Jump to').click();
+  await getButton(page, target).click();
+}
+
+/** Turns the mouse wheel over the posts until `locator` is on screen. */
+export async function scrollUntilVisible(
+  page: Page,
+  locator: Locator,
+  deltaY: number,
+): Promise<void> {
+  await page.mouse.move(8, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, deltaY);
+    await expect(locator).toBeInViewport({ timeout: 150 });
+  }).toPass({ intervals: [0] });
+}

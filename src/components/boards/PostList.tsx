@@ -1,0 +1,97 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '@/api/accountScope';
+import { AppText } from '@/components/common/AppText';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { NextPageFooter } from '@/components/data/NextPageFooter';
+import type { Post, Topic } from '@/domain/boards/topics';
+import type { TopicReader } from '@/hooks/boards/useTopicReader';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { CARD_GAP, PAGE_MARGIN } from '@/styles/layout';
+
+import { EarlierPostsHeader } from './EarlierPostsHeader';
+import { PostCard } from './PostCard';
+
+/** A post counts as seen once it is fully visible or covers this much of the list. */
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15 };
+const CONTENT_STYLE = { paddingHorizontal: PAGE_MARGIN };
+
+interface PostListProps {
+  topic: Topic;
+  posts: Post[];
+  reader: TopicReader;
+  onMenuPress: (post: Post) => void;
+  ref: Ref<FlashListRef<Post>>;
+}
+
+function getPostKey(post: Post): string {
+  return String(post.number);
+}
+
+/** Returns undefined for the opening post, so that the list starts at its header. */
+function findInitialIndex(posts: Post[], postNumber: number): number | undefined {
+  if (postNumber === 1) return undefined;
+  const index = posts.findIndex((post) => post.number >= postNumber);
+  return index < 0 ? posts.length - 1 : index;
+}
+
+/** Opens at the window's anchor. FlashList keeps the visible post still when rows are added. */
+export function PostList({ topic, posts, reader, onMenuPress, ref }: PostListProps): ReactElement {
+  const { username } = useAccount();
+  const { anchorNumber, earlierPage, laterPage } = reader.postWindow;
+  const [initialIndex] = useState(() => findInitialIndex(posts, anchorNumber));
+  const refreshControl = usePullToRefresh(reader.refresh);
+
+  function handleViewableItems({ viewableItems }: { viewableItems: ViewToken<Post>[] }): void {
+    const first = viewableItems[0]?.item;
+    const last = viewableItems.at(-1)?.item;
+    if (first && last) reader.handleVisiblePosts(first.number, last.number);
+  }
+
+  function renderPost({ item: post }: { item: Post }): ReactElement {
+    const startsUnreadPosts = post.number === reader.firstUnreadNumber && post.author !== username;
+    return (
+      <View style={{ paddingTop: CARD_GAP, gap: CARD_GAP }}>
+        {post.number === 1 && (
+          <AppText role="heading" variant="figure" className="px-1">
+            {topic.title}
+          </AppText>
+        )}
+        {startsUnreadPosts && <SectionTitle title="New posts" isAccented className="pt-0" />}
+        <PostCard
+          post={post}
+          topicUrl={topic.webUrl}
+          isHighlighted={post.number === reader.highlightedNumber}
+          onMenuPress={onMenuPress}
+          onParentPress={reader.highlightPost}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={ref}
+      data={posts}
+      keyExtractor={getPostKey}
+      renderItem={renderPost}
+      initialScrollIndex={initialIndex}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItems}
+      onEndReached={laterPage.status === 'available' ? laterPage.loadPage : undefined}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={<EarlierPostsHeader page={earlierPage} />}
+      ListFooterComponent={
+        <View style={{ paddingBottom: CARD_GAP }}>
+          <NextPageFooter nextPage={laterPage} />
+        </View>
+      }
+      refreshControl={refreshControl}
+      contentContainerStyle={CONTENT_STYLE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
