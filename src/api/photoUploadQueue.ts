@@ -1,14 +1,8 @@
-import { getPhotoPath, type PhotoUpload } from '@/domain/projectPhotos';
+import type { PhotoUpload } from '@/domain/projectPhotos';
 import type { Services } from '@/services';
 import type { TransferProgress } from '@/services/transfers';
 import { getActiveUserId } from '@/storage/createStore';
-import {
-  findUpload,
-  removeUpload,
-  setUploadState,
-  usePhotoUploadStore,
-  useUploadProgressStore,
-} from '@/storage/photoUploadStore';
+import { findUpload, getPhotoPath, removeUpload, setUploadState, usePhotoUploadStore, useUploadProgressStore } from '@/storage/photoUploadStore';
 
 import type { AccountScope } from './accountScope';
 import { useConnectionStore } from './connection';

@@ -1,6 +1,7 @@
-import { getPhotoPath, type PhotoUpload } from '@/domain/projectPhotos';
+import type { PhotoUpload } from '@/domain/projectPhotos';
 import type { Services } from '@/services';
 import type { TransferProgress } from '@/services/transfers';
+import { getPhotoPath } from '@/storage/photoUploadStore';
 
 import type { AccountScope } from './accountScope';
 import { getData, type ApiClient, type Schemas } from './client';

@@ -26,15 +26,6 @@ export interface DisplayedPhoto {
   errorCode?: ApiErrorCode;
 }
 
-/** Returns the path of an account's photos, relative to the documents directory. */
-export function getPhotoDirectory(userId: number): string {
-  return `photos/${userId}`;
-}
-
-export function getPhotoPath(userId: number, uploadId: string): string {
-  return `${getPhotoDirectory(userId)}/${uploadId}.jpg`;
-}
-
 /** Lists each photo once. The device's copy represents a photo until the server reports it done. */
 export function mergeProjectPhotos(
   { id: projectId, photos }: Pick<Schemas['Project'], 'id' | 'photos'>,

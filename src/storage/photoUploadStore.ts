@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import type { ApiErrorCode } from '@/api/errors';
 import { UPLOAD_STATES, type PhotoUpload } from '@/domain/projectPhotos';
 
+import { getAccountDirectory } from './accountFiles';
 import { createAccountStore } from './createStore';
 
 const uploadSchema = z.object({
@@ -27,6 +28,11 @@ export const useUploadProgressStore = create<{ percent: number }>()(() => ({ per
 /** Returns the number of this account's photos that Ravelry has not confirmed. */
 export function usePendingPhotoCount(): number {
   return usePhotoUploadStore((state) => state.uploads.length);
+}
+
+/** Returns the path of an upload's file, relative to the documents directory. */
+export function getPhotoPath(userId: number, uploadId: string): string {
+  return `${getAccountDirectory(userId)}/photos/${uploadId}.jpg`;
 }
 
 export function findUpload(id: string): PhotoUpload | undefined {

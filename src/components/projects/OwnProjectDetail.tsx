@@ -3,10 +3,12 @@ import SquarePenIcon from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
+import { BottomActionBar } from '@/components/common/BottomActionBar';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { StackHeader } from '@/components/common/StackHeader';
+import { CountRowsButton } from '@/components/counters/CountRowsButton';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { getProjectName, type Project } from '@/domain/projects';
 
@@ -39,7 +41,8 @@ export function OwnProjectDetail({ project, refreshControl }: ProjectDetailProps
           }
         />
       }
-    >
+ footer={<BottomActionBar><CountRowsButton projectId={project.id} projectName={name} patternId={project.patternId} /></BottomActionBar>}
+   >
       <ScreenScrollView refreshControl={refreshControl}>
         <ProjectPhotoGrid project={project} />
         <ProjectSections project={project} />

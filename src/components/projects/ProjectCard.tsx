@@ -14,6 +14,7 @@ import {
   getProjectName,
   type ProjectSummary,
 } from '@/domain/projects';
+import { useCurrentRow } from '@/hooks/counters/useCurrentRow';
 import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
 
 export const ProjectCard = memo(function ProjectCard({
@@ -24,7 +25,7 @@ export const ProjectCard = memo(function ProjectCard({
   const navigation = useNavigation();
   const { username } = useAccount();
   const name = getProjectName(project);
-  const statusText = describeProjectStatus(project);
+  const statusText = describeProjectStatus(project, useCurrentRow(project.id));
   const percent = getProgressPercent(project);
   const hasPercent = project.status === 'in_progress' || project.status === 'hibernating';
   return (

@@ -8,9 +8,9 @@ import { Card } from '@/components/common/Card';
 import { MarkdownView } from '@/components/common/markdown/MarkdownView';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import type { Project } from '@/domain/projects';
+import { useOpenInBrowser } from '@/hooks/links/useOpenInBrowser';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
 import type { RootNavigation } from '@/navigation/types';
-import { useServices } from '@/services';
 
 import { LinkedPatternCard } from './LinkedPatternCard';
 import { ProjectFacts } from './ProjectFacts';
@@ -18,7 +18,7 @@ import { ProjectFacts } from './ProjectFacts';
 /** The progress, pattern and notes of any member's project. */
 export function ProjectSections({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const { browser } = useServices();
+  const openInBrowser = useOpenInBrowser();
   const openLink = useOpenLink();
   const { patternId, patternName } = project;
   const hasNotes = project.notes.trim() !== '';
@@ -54,7 +54,7 @@ export function ProjectSections({ project }: { project: Project }): ReactElement
         size="small"
         icon={ExternalLinkIcon}
         className="self-center"
-        onPress={() => void browser.openUrl(project.webUrl)}
+        onPress={() => openInBrowser(project.webUrl)}
       />
     </>
   );

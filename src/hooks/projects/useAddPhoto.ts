@@ -4,10 +4,10 @@ import { useRef, useState } from 'react';
 
 import { useAccount } from '@/api/accountScope';
 import { showToast } from '@/components/common/showToast';
-import { getPhotoPath, MAX_PHOTO_EDGE } from '@/domain/projectPhotos';
+import { MAX_PHOTO_EDGE } from '@/domain/projectPhotos';
 import { useServices } from '@/services';
 import type { ImageEdit, LocalImage } from '@/services/imageEditor';
-import { addUpload } from '@/storage/photoUploadStore';
+import { addUpload, getPhotoPath } from '@/storage/photoUploadStore';
 
 export type CropResult = Omit<ImageEdit, 'maxLongEdge'>;
 

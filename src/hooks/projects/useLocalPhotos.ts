@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import { useAccount } from '@/api/accountScope';
-import { getPhotoPath, type DisplayedPhoto } from '@/domain/projectPhotos';
+import type { DisplayedPhoto } from '@/domain/projectPhotos';
 import { useServices } from '@/services';
-import { usePhotoUploadStore } from '@/storage/photoUploadStore';
+import { getPhotoPath, usePhotoUploadStore } from '@/storage/photoUploadStore';
 
 /** Returns the photos in the upload queue, with the URIs of their files. */
 export function useLocalPhotos(): DisplayedPhoto[] {

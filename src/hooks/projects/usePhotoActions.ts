@@ -4,10 +4,10 @@ import { useAccountScope } from '@/api/accountScope';
 import { deleteServerPhoto, retryServerUpload } from '@/api/photos';
 import { cacheProjectPhoto, invalidateProjects } from '@/api/projects';
 import type { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { getPhotoPath, type DisplayedPhoto } from '@/domain/projectPhotos';
+import type { DisplayedPhoto } from '@/domain/projectPhotos';
 import { useApiMutation } from '@/hooks/common/useApiMutation';
 import { useServices } from '@/services';
-import { findUpload, removeUpload, setUploadState } from '@/storage/photoUploadStore';
+import { findUpload, getPhotoPath, removeUpload, setUploadState } from '@/storage/photoUploadStore';
 
 export interface PhotoActions {
   retryPhoto: (photo: DisplayedPhoto) => void;
