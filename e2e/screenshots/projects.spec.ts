@@ -67,7 +67,10 @@ test('empty list and cast on', async ({ page, ravelry, signIn, restartApp, captu
   await captureScreen('projects-cast-on-invalid');
   await getButton(page, /^Pattern, Link/).click();
   await page.getByRole('searchbox', { name: 'Search for a pattern' }).fill('socks');
-  const pattern = page.getByRole('dialog').getByRole('button', { name: /^Harbor Socks/ }).first();
+  const pattern = page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Harbor Socks/ })
+    .first();
   await expect(pattern).toBeVisible();
   await captureScreen('projects-pattern-picker');
   await pattern.click();
@@ -141,4 +144,19 @@ test('camera, crop and uploads', async ({ page, ravelry, signIn, setOffline, cap
   await getButton(page, '2 photos not on Ravelry yet').click();
   await expect(getButton(page, 'Photo 2, sending to Ravelry')).toBeVisible();
   await captureScreen('projects-uploads');
+});
+
+test('gallery and another member’s project', async ({ page, signIn, captureScreen }) => {
+  await signIn('wren');
+  await openProject(page, 'Winter socks');
+  await getButton(page, 'Pattern, Harbor Socks').click();
+  const firstProject = getButton(page, /Harbor Socks.* by /).first();
+  await firstProject.scrollIntoViewIfNeeded();
+  await captureScreen('projects-strip');
+  await getButton(page, 'See all projects').click();
+  await expect(page.getByText(/projects with photos/)).toBeVisible();
+  await captureScreen('projects-gallery');
+  await firstProject.click();
+  await expect(page.getByText('Completed', { exact: true })).toBeVisible();
+  await captureScreen('projects-member-detail');
 });

@@ -5,7 +5,7 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 }
 
 export async function openProjectsTab(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Projects' }).first().click();
+  await page.getByRole('tab', { name: 'Projects' }).last().click();
 }
 
 export async function openProject(page: Page, name: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/client';
 
 import { formatCalendarDate } from './dates';
+import { createTextMatcher } from './textSearch';
 
 export type ProjectSummary = Schemas['ProjectSummary'];
 export type Project = Schemas['Project'];
@@ -77,17 +78,4 @@ export function selectProjects(
     .filter((project) => status === null || project.status === status)
     .filter((project) => matchesSearch(`${project.name} ${project.patternName ?? ''}`))
     .sort((first, second) => COMPARATORS[sort](first, second) || compareByUpdate(first, second));
-}
-
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .toLowerCase();
-}
-
-function createTextMatcher(searchText: string): (text: string) => boolean {
-  const words = normalizeForSearch(searchText).split(/\s+/).filter(Boolean);
-  return (text) => words.every((word) => normalizeForSearch(text).includes(word));
 }

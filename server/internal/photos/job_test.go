@@ -108,6 +108,17 @@ func TestExpiredTokenFailsUntilRetrySuppliesANewOne(t *testing.T) {
 	f.requireAttachedOnce(upload)
 }
 
+func TestRetryWithAnExpiredTokenIsUnauthorized(t *testing.T) {
+	f := startFixture(t)
+	upload := f.uploadUntilStalled()
+	f.Ravelry.ExpireTokens()
+	f.waitForOutcome(upload)
+
+	actual := f.client.Post(t, "/photos/"+upload.ID+"/retry", nil)
+
+	require.Equal(t, api.ErrorCodeUnauthorized, actual.GetErrorCode(t))
+}
+
 func TestRetryAfterFailedProcessingStartsAgain(t *testing.T) {
 	f := startFixture(t)
 	f.Ravelry.SetPhotoProcessing(fakeravelry.PhotoProcessing{Fail: true})

@@ -88,6 +88,14 @@ func (s *Service) CreateUpload(ctx context.Context, member auth.Member, projectI
 
 // RetryUpload resumes a failed upload with the member's current token, and returns any other as it is.
 func (s *Service) RetryUpload(ctx context.Context, member auth.Member, id string) (Upload, error) {
+	current, err := s.GetUpload(ctx, member, id)
+	if err != nil || current.State != StateFailed {
+		return current, err
+	}
+	// If Ravelry has expired the token, this 401 makes the app refresh it before the job needs it.
+	if _, err := s.Projects.GetOwnProject(ctx, member, current.ProjectID); err != nil {
+		return Upload{}, err
+	}
 	sealedToken, err := s.Keyring.Seal(member.RavelryToken)
 	if err != nil {
 		return Upload{}, err

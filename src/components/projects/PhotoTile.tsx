@@ -2,7 +2,7 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import CloudUploadIcon from 'lucide-react-native/icons/cloud-upload';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import XIcon from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -68,6 +68,8 @@ interface PhotoTileProps {
 /** Fills its parent. A press opens the photo, or retries it after a failure. */
 export function PhotoTile({ photo, label, actions, onOpen }: PhotoTileProps): ReactElement {
   const { state } = photo;
+  // An upload's URL changes as it progresses. The first image stays until the next has loaded.
+  const [firstUri] = useState(photo.thumbUrl);
   return (
     <>
       <Touchable
@@ -75,7 +77,11 @@ export function PhotoTile({ photo, label, actions, onOpen }: PhotoTileProps): Re
         onPress={state === 'failed' ? () => actions.retryPhoto(photo) : onOpen}
         className="flex-1 overflow-hidden rounded-card"
       >
-        <Photo uri={photo.thumbUrl} className="flex-1 rounded-none" />
+        <Photo
+          uri={photo.thumbUrl}
+          previewUri={firstUri === photo.thumbUrl ? null : firstUri}
+          className="flex-1 rounded-none"
+        />
         {state !== 'done' && <UploadOverlay state={state} />}
       </Touchable>
       {(state === 'failed' || state === 'pending') && (

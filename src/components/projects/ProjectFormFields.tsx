@@ -94,8 +94,8 @@ export function ProjectFormFields({
       <FormTextField
         control={control}
         name="notes"
-        label="Notes"
-        hint="Notes are public on Ravelry. You can use Markdown, like **bold** and - lists."
+        label="Notes (public on Ravelry)"
+        hint="Markdown works: **bold**, *italic* and - lists."
         maxCharacterCount={MAX_NOTES_LENGTH}
         multiline
       />

@@ -22,7 +22,7 @@ export function ProjectFormLayout({
   ...fieldProps
 }: ProjectFormLayoutProps): ReactElement {
   const { isDraftRestored, discardDraft, guard } = fieldProps.projectForm;
-  const banner = <ConnectionBanner message="Offline · Your draft is kept on this phone" />;
+  const banner = <ConnectionBanner message="Your draft stays on this phone" />;
   return (
     <Screen header={<StackHeader title={title} isModal banner={banner} />}>
       <FormScrollView actions={actions}>

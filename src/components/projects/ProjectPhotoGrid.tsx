@@ -29,8 +29,10 @@ function getTileCells(index: number, tileCount: number): [number, number, number
   if (index < FIRST_BLOCK_TILE_COUNT) return [2, index - 1, 1, tileCount === 2 ? 2 : 1];
   const position = index - FIRST_BLOCK_TILE_COUNT;
   const column = position % COLUMN_COUNT;
-  const columnSpan = index === tileCount - 1 ? COLUMN_COUNT - column : 1;
-  return [column, 2 + Math.floor(position / COLUMN_COUNT), columnSpan, 1];
+  const row = 2 + Math.floor(position / COLUMN_COUNT);
+  if (index < tileCount - 1) return [column, row, 1, 1];
+  // The last tile fills its row, and is lower when it has the row to itself.
+  return [column, row, COLUMN_COUNT - column, column === 0 ? 2 / 3 : 1];
 }
 
 /** The owner's photos with their upload states, followed by the Add photo tile. */

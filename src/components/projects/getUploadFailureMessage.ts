@@ -1,7 +1,7 @@
 import { ApiError, getErrorMessage, type ApiErrorCode } from '@/api/errors';
 import type { DisplayedPhoto } from '@/domain/projectPhotos';
 
-const CONNECTION_MESSAGE = 'Needs connection. Your photo is safe: retry when you’re back online.';
+const CONNECTION_MESSAGE = 'Needs connection. Your photo is safe on this phone, ready to retry.';
 
 const MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   network_error: CONNECTION_MESSAGE,

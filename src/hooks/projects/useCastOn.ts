@@ -16,6 +16,7 @@ import {
 } from '@/domain/projectForm';
 import type { Project } from '@/domain/projects';
 import { useApiMutation } from '@/hooks/common/useApiMutation';
+import { useRemoveQueueEntry } from '@/hooks/library/useRemoveQueueEntry';
 import type { RootNavigation, RootStackParamList } from '@/navigation/types';
 import { useServices } from '@/services';
 import { saveDraft } from '@/storage/projectDraftStore';
@@ -34,6 +35,7 @@ export function useCastOn(params: RootStackParamList['CastOn']): CastOn {
   const navigation = useNavigation<RootNavigation>();
   const scope = useAccountScope();
   const { haptics } = useServices();
+  const removeQueueEntry = useRemoveQueueEntry();
   const [savedValues] = useState(() => createCastOnValues(toCalendarDate(new Date()), params));
   const draftKey = `cast-on/${params?.patternId ?? params?.patternName ?? ''}`;
   const projectForm = useProjectForm({ draftKey, savedValues });
@@ -61,6 +63,7 @@ export function useCastOn(params: RootStackParamList['CastOn']): CastOn {
     onSuccess: (project) => {
       isCreated.current = true;
       cacheSavedProject(scope, project);
+      if (params?.queueEntryId) removeQueueEntry(params.queueEntryId);
       projectForm.finishEditing();
       haptics.play('success');
       if (!navigation.isFocused()) return;
@@ -69,7 +72,10 @@ export function useCastOn(params: RootStackParamList['CastOn']): CastOn {
         ownerUsername: project.ownerUsername,
       });
     },
-    onError: (saveError) => hasErrorCode(saveError, 'outcome_unknown'),
+    onError: (saveError) => {
+      if (!hasErrorCode(saveError, 'outcome_unknown')) projectForm.showSaveError(saveError, save);
+      return true;
+    },
   });
   const isOutcomeUnknown = hasErrorCode(error, 'outcome_unknown');
 
@@ -79,10 +85,9 @@ export function useCastOn(params: RootStackParamList['CastOn']): CastOn {
     submit(values);
   }
 
-  return {
-    projectForm,
-    isSaving: isPending,
-    isOutcomeUnknown,
-    save: () => void projectForm.form.handleSubmit(submitValues)(),
-  };
+  function save(): void {
+    void projectForm.form.handleSubmit(submitValues)();
+  }
+
+  return { projectForm, isSaving: isPending, isOutcomeUnknown, save };
 }

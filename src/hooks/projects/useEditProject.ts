@@ -41,10 +41,10 @@ export function useEditProject(project: Project): EditProject {
       closeForm();
     },
     onError: (saveError) => {
-      const isConflict = hasErrorCode(saveError, 'conflict');
       // The newer version loads while the member reads the prompt.
-      if (isConflict) invalidateProjects(scope.queryClient, project.id);
-      return isConflict;
+      if (hasErrorCode(saveError, 'conflict')) invalidateProjects(scope.queryClient, project.id);
+      else projectForm.showSaveError(saveError, save);
+      return true;
     },
   });
 
@@ -52,6 +52,10 @@ export function useEditProject(project: Project): EditProject {
     const { baseValues, baseRevision, values } = projectForm.getDraft();
     if (!hasChanges(baseValues, values)) return closeForm();
     submit({ baseRevision, overwrite, changes: getChanges(baseValues, values) });
+  }
+
+  function save(): void {
+    void projectForm.form.handleSubmit(() => submitChanges(false))();
   }
 
   function reload(): void {
@@ -63,7 +67,7 @@ export function useEditProject(project: Project): EditProject {
     projectForm,
     isSaving: isPending,
     hasConflict: hasErrorCode(error, 'conflict'),
-    save: () => void projectForm.form.handleSubmit(() => submitChanges(false))(),
+    save,
     keepMine: () => submitChanges(true),
     reload,
     dismissConflict: reset,

@@ -1,7 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { hasErrorCode } from '@/api/errors';
+import { showErrorToast } from '@/components/data/showErrorToast';
 import { createProjectFormSchema, hasChanges, type ProjectFormValues } from '@/domain/projectForm';
 import { useDiscardGuard, type DiscardGuard } from '@/hooks/common/useDiscardGuard';
 import {
@@ -27,6 +30,8 @@ export interface ProjectForm {
   setValues: (values: Partial<ProjectFormValues>) => void;
   /** Returns the stored draft, or the current values as a new one. */
   getDraft: () => ProjectDraft;
+  /** Shows a toast whose Retry calls `save`, and so sends what the form holds by then. */
+  showSaveError: (error: Error, save: () => void) => void;
   /** Deletes the draft and shows the saved values. */
   discardDraft: () => void;
   /** Deletes the draft and allows the screen to close. */
@@ -39,6 +44,7 @@ export function useProjectForm({
   savedValues,
   savedRevision = '',
 }: ProjectFormOptions): ProjectForm {
+  const navigation = useNavigation();
   const [isDraftRestored, setIsDraftRestored] = useState(() => findDraft(draftKey) !== undefined);
   const isNew = savedRevision === '';
   const draftBase = useProjectDraftStore(({ drafts }) => drafts[draftKey]?.baseValues);
@@ -80,6 +86,11 @@ export function useProjectForm({
     if (form.formState.isSubmitted) void form.trigger();
   }
 
+  function showSaveError(error: Error, save: () => void): void {
+    if (hasErrorCode(error, 'session_expired')) return;
+    showErrorToast(error, () => navigation.isFocused() && save());
+  }
+
   function discardDraft(): void {
     deleteDraft(draftKey);
     setIsDraftRestored(false);
@@ -91,5 +102,15 @@ export function useProjectForm({
     deleteDraft(draftKey);
   }
 
-  return { form, guard, isNew, isDraftRestored, setValues, getDraft, discardDraft, finishEditing };
+  return {
+    form,
+    guard,
+    isNew,
+    isDraftRestored,
+    setValues,
+    getDraft,
+    showSaveError,
+    discardDraft,
+    finishEditing,
+  };
 }
