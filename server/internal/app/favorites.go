@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 
+	"woolwren/server/internal/favorites"
 	"woolwren/server/internal/httpapi"
 )
 
@@ -10,6 +11,6 @@ import (
 type FavoritesConfig struct{}
 
 func (a *App) wireFavorites(context.Context) error {
-	a.handlers.FavoritesHandler = &httpapi.FavoritesHandler{}
+	a.handlers.FavoritesHandler = &httpapi.FavoritesHandler{Favorites: favorites.NewService(a.ravelry)}
 	return nil
 }
