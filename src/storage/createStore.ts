@@ -1,10 +1,13 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import { applyChanges } from './journal';
 import { dataStorage, removeKeysWithPrefix } from './mmkv';
 import {
   decodeState,
   encodeState,
+  readQuarantinedValues,
   readState,
+  writeChange,
   writeState,
   type StoreDefinition,
   type VersionedState,
@@ -17,7 +20,17 @@ export interface StoreOptions<State> extends StoreDefinition<State> {
   summarize?: (state: State) => string[];
 }
 
-export type PersistedStore<State> = UseBoundStore<StoreApi<State>>;
+export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
+  /**
+   * Sets one entry of the record `field`, or deletes it if `value` is null. Unlike `setState`, it
+   * serializes only that entry, so it suits a frequent change to a large store.
+   */
+  setEntry: <Field extends keyof State & string>(
+    field: Field,
+    key: string,
+    value: State[Field][keyof State[Field]] | null,
+  ) => void;
+};
 
 export type AccountStore<State> = PersistedStore<State> & {
   /** For asynchronous work that may finish after its member has signed out. */
@@ -46,10 +59,7 @@ function getAccountPrefix(userId: number): string {
   return `account/${userId}/`;
 }
 
-function registerBackupSource<State>(
-  options: StoreOptions<State>,
-  store: PersistedStore<State>,
-): void {
+function registerBackupSource<State>(options: StoreOptions<State>, store: StoreApi<State>): void {
   const { merge, summarize } = options;
   if (!merge) return;
   backupSourcesByName.set(options.name, {
@@ -90,7 +100,17 @@ function createPersistedStore<State extends object>(
     store.setState(storedState, true);
   });
   registerBackupSource(options, store);
-  return store;
+
+  function setEntry(field: string, entryKey: string, value: unknown): void {
+    const key = getKey();
+    const change = { field, key: entryKey, value };
+    const state = applyChanges(store.getState(), [change]);
+    if (key !== null) writeChange(options, key, state, change);
+    storedState = state;
+    store.setState(state, true);
+  }
+
+  return Object.assign(store, { setEntry });
 }
 
 /** A store that all accounts share. Its state is JSON data; `setState` writes it synchronously. */
@@ -131,4 +151,9 @@ export function getActiveUserId(): number | null {
 export function eraseAccountStores(userId: number): void {
   removeKeysWithPrefix(dataStorage, getAccountPrefix(userId));
   activateAccount(activeUserId);
+}
+
+/** Returns the stored values of `userId` that failed to decode, by store key. */
+export function getQuarantinedValues(userId: number): Record<string, string> {
+  return readQuarantinedValues(getAccountPrefix(userId));
 }

@@ -1,5 +1,12 @@
 import { z } from 'zod';
 
+import {
+  appendToJournal,
+  applyChanges,
+  getJournalKey,
+  readJournal,
+  type EntryChange,
+} from './journal';
 import { dataStorage } from './mmkv';
 
 export interface StoreDefinition<State> {
@@ -53,24 +60,58 @@ export function decodeState<State>(definition: StoreDefinition<State>, value: un
   }
 }
 
-/** Moves `text` to the first unused key of the form `<key>/unreadable/<n>`. */
-function quarantineValue(key: string, text: string): void {
+const QUARANTINE_SEGMENT = '/unreadable/';
+
+/** Moves the value of `key`, if any, to the first unused key of the form `<key>/unreadable/<n>`. */
+function quarantineValue(key: string): void {
+  const text = dataStorage.getString(key);
+  if (text === undefined) return;
   let copyNumber = 1;
-  while (dataStorage.contains(`${key}/unreadable/${copyNumber}`)) copyNumber += 1;
-  dataStorage.set(`${key}/unreadable/${copyNumber}`, text);
+  while (dataStorage.contains(key + QUARANTINE_SEGMENT + copyNumber)) copyNumber += 1;
+  dataStorage.set(key + QUARANTINE_SEGMENT + copyNumber, text);
   dataStorage.remove(key);
+}
+
+/** Returns the text of each quarantined value under `prefix`, by its key without `prefix`. */
+export function readQuarantinedValues(prefix: string): Record<string, string> {
+  return Object.fromEntries(
+    dataStorage
+      .getAllKeys()
+      .filter((key) => key.startsWith(prefix) && key.includes(QUARANTINE_SEGMENT))
+      .map((key) => [key.slice(prefix.length), dataStorage.getString(key) ?? '']),
+  );
+}
+
+/** Returns null if `text` or the journal of `key` fails to decode. */
+function parseSnapshot<State>(
+  definition: StoreDefinition<State>,
+  key: string,
+  text: string,
+): { state: State; isOutdated: boolean } | null {
+  try {
+    const { version, state } = JSON.parse(text);
+    const changes = readJournal(key);
+    return {
+      state: decodeState(definition, { version, state: applyChanges(state, changes) }),
+      isOutdated: changes.length > 0 || version < getDataVersion(definition),
+    };
+  } catch {
+    return null;
+  }
 }
 
 /** Returns the stored state. A value that fails to decode is quarantined, never overwritten. */
 export function readState<State>(definition: StoreDefinition<State>, key: string): State {
   const text = dataStorage.getString(key);
   if (text === undefined) return definition.initialState;
-  try {
-    return decodeState(definition, JSON.parse(text));
-  } catch {
-    quarantineValue(key, text);
+  const snapshot = parseSnapshot(definition, key, text);
+  if (!snapshot) {
+    [getJournalKey(key), key].forEach(quarantineValue);
     return definition.initialState;
   }
+  // This bounds the journal, and keeps it at the data version of its snapshot.
+  if (snapshot.isOutdated) writeState(definition, key, snapshot.state);
+  return snapshot.state;
 }
 
 export function writeState<State>(
@@ -79,4 +120,16 @@ export function writeState<State>(
   state: State,
 ): void {
   dataStorage.set(key, JSON.stringify(encodeState(definition, state)));
+  dataStorage.remove(getJournalKey(key));
+}
+
+/** Stores only `change`, which produced `state`, unless there is no snapshot to apply it to. */
+export function writeChange<State>(
+  definition: StoreDefinition<State>,
+  key: string,
+  state: State,
+  change: EntryChange,
+): void {
+  if (dataStorage.contains(key)) appendToJournal(key, change);
+  else writeState(definition, key, state);
 }
