@@ -1,5 +1,5 @@
 import { backupSources, type PreparedMerge } from './createStore';
-import type { VersionedState } from './versionedState';
+import { StoreDataError, type VersionedState } from './versionedState';
 
 /** Returns the state of every store that declares `merge`, by store name. */
 export function exportStores(): Record<string, VersionedState> {
@@ -9,6 +9,8 @@ export function exportStores(): Record<string, VersionedState> {
 }
 
 function prepareMerges(exportedStores: Record<string, unknown>): PreparedMerge[] {
+  const unknownName = Object.keys(exportedStores).find((name) => !backupSources.has(name));
+  if (unknownName !== undefined) throw new StoreDataError(unknownName, 'newer_version');
   return Array.from(backupSources)
     .filter(([name]) => name in exportedStores)
     .map(([name, source]) => source.prepareMerge(exportedStores[name]));
