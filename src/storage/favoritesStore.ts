@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { removeBundle, removeStaleMemberships } from '@/domain/favorites/bundles';
+import { findBundleByName, removeBundle, removeStaleMemberships } from '@/domain/favorites/bundles';
 import { mergeCollections, mergeFavorite } from '@/domain/favorites/merge';
 import {
   collectionSchema,
@@ -10,6 +10,11 @@ import {
   type Favorite,
   type FavoriteTarget,
 } from '@/domain/favorites/model';
+import {
+  applyImport,
+  type ImportReport,
+  type RemoteCollection,
+} from '@/domain/favorites/ravelryImport';
 import { formatCount } from '@/domain/text';
 
 import { createAccountStore, getActiveUserId } from './createStore';
@@ -25,20 +30,17 @@ export const useFavoritesStore = createAccountStore<Collection>({
   ],
 });
 
-function setFavorite(key: string, favorite: Favorite | null): void {
-  const favorites = { ...useFavoritesStore.getState().favorites };
-  if (favorite) favorites[key] = favorite;
-  else delete favorites[key];
-  useFavoritesStore.setState({ favorites });
-}
-
 export function getFavorite(key: string): Favorite | undefined {
   return useFavoritesStore.getState().favorites[key];
 }
 
 function putFavorite(favorite: Favorite): void {
   const { bundles } = useFavoritesStore.getState();
-  setFavorite(getFavoriteKey(favorite), removeStaleMemberships(favorite, bundles));
+  useFavoritesStore.setEntry(
+    'favorites',
+    getFavoriteKey(favorite),
+    removeStaleMemberships(favorite, bundles),
+  );
 }
 
 /** Does nothing if `target` is already a favorite. */
@@ -66,7 +68,7 @@ export function updateFavorite(
 export function removeFavorite(key: string): () => void {
   const removed = getFavorite(key);
   const userId = getActiveUserId();
-  setFavorite(key, null);
+  useFavoritesStore.setEntry('favorites', key, null);
   return () => {
     if (!removed || userId !== getActiveUserId()) return;
     const addedSince = getFavorite(key);
@@ -74,8 +76,10 @@ export function removeFavorite(key: string): () => void {
   };
 }
 
-/** `name` must have passed `createBundleFormSchema`. Returns the id of the bundle. */
+/** `name` must have passed `createBundleFormSchema`. Returns the id of the bundle of that name. */
 export function createBundle(name: string): string {
+  const existing = findBundleByName(useFavoritesStore.getState().bundles, name);
+  if (existing) return existing.id;
   const bundle = { id: randomUUID(), name, createdAt: new Date().toISOString() };
   useFavoritesStore.setState(({ bundles }) => ({ bundles: [...bundles, bundle] }));
   return bundle.id;
@@ -89,4 +93,14 @@ export function renameBundle(bundleId: string, name: string): void {
 
 export function deleteBundle(bundleId: string): void {
   useFavoritesStore.setState((collection) => removeBundle(collection, bundleId));
+}
+
+/** Applies the whole import in one write. */
+export function importCollection(remote: RemoteCollection): ImportReport {
+  const { collection, report } = applyImport(useFavoritesStore.getState(), remote, {
+    createId: randomUUID,
+    now: new Date().toISOString(),
+  });
+  useFavoritesStore.setState(collection);
+  return report;
 }

@@ -52,3 +52,31 @@ export function removeBundle(collection: Collection, bundleId: string): Collecti
   );
   return { ...collection, bundles, favorites: Object.fromEntries(favorites) };
 }
+
+const MOSAIC_PHOTO_COUNT = 4;
+
+export interface BundleSummary extends Bundle {
+  favoriteCount: number;
+  /** The first photos in the order of the favorites. */
+  thumbUrls: string[];
+}
+
+export function summarizeBundles(
+  bundles: readonly Bundle[],
+  favorites: readonly Favorite[],
+): BundleSummary[] {
+  const summaries = new Map<string, BundleSummary>(
+    sortBundles(bundles).map((bundle) => [
+      bundle.id,
+      { ...bundle, favoriteCount: 0, thumbUrls: [] },
+    ]),
+  );
+  for (const { bundleIds, thumbUrl } of favorites) {
+    for (const summary of bundleIds.flatMap((id) => summaries.get(id) ?? [])) {
+      summary.favoriteCount += 1;
+      if (thumbUrl && summary.thumbUrls.length < MOSAIC_PHOTO_COUNT)
+        summary.thumbUrls.push(thumbUrl);
+    }
+  }
+  return Array.from(summaries.values());
+}

@@ -1,0 +1,40 @@
+import { toMatchKey, type Collection, type Favorite } from './model';
+
+const searchTextCache = new WeakMap<Favorite, string>();
+
+/** Ignores case and Latin accents. */
+export function foldText(text: string): string {
+  return toMatchKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+function getSearchText(favorite: Favorite): string {
+  const { title, ownerUsername = '', note, tags } = favorite;
+  const text =
+    searchTextCache.get(favorite) ?? foldText([title, ownerUsername, note, ...tags].join(' '));
+  searchTextCache.set(favorite, text);
+  return text;
+}
+
+/** Returns the favorites, newest first. */
+export function sortFavorites(favorites: Collection['favorites']): Favorite[] {
+  return Object.values(favorites).sort((first, second) => {
+    if (first.createdAt === second.createdAt) return 0;
+    return first.createdAt < second.createdAt ? 1 : -1;
+  });
+}
+
+/** Keeps the favorites that have every one of `tags` and contain every word of `query`. */
+export function filterFavorites(
+  favorites: readonly Favorite[],
+  query: string,
+  tags: readonly string[] = [],
+): Favorite[] {
+  const words = foldText(query).split(' ').filter(Boolean);
+  return favorites.filter(
+    (favorite) =>
+      tags.every((tag) => favorite.tags.includes(tag)) &&
+      words.every((word) => getSearchText(favorite).includes(word)),
+  );
+}
