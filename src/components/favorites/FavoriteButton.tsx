@@ -2,12 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { Icon } from '@/components/common/Icon';
 import { IconButton, type IconButtonVariant } from '@/components/common/IconButton';
 import { showToast } from '@/components/common/showToast';
+import { Touchable } from '@/components/common/Touchable';
 import { getFavoriteKey, type FavoriteKind } from '@/domain/favorites/model';
 import { useServices } from '@/services';
 import { addFavorite, useFavoritesStore } from '@/storage/favoritesStore';
+import { mergeClassNames } from '@/styles/mergeClassNames';
 
 import { removeWithUndo } from './removeWithUndo';
 
@@ -19,6 +23,8 @@ interface FavoriteButtonProps {
   /** Required for a project. */
   ownerUsername?: string;
   variant?: IconButtonVariant;
+  /** For rows and grid cards: a smaller heart in the same 44 pt target. */
+  isCompact?: boolean;
   className?: string;
 }
 
@@ -28,7 +34,9 @@ export function FavoriteButton({
   title,
   thumbUrl,
   ownerUsername,
-  ...buttonProps
+  variant = 'plain',
+  isCompact = false,
+  className,
 }: FavoriteButtonProps): ReactElement {
   const navigation = useNavigation();
   const { haptics } = useServices();
@@ -55,14 +63,39 @@ export function FavoriteButton({
     else addToFavorites();
   }
 
+  const label = isFavorite ? `Remove ${title} from favorites` : `Add ${title} to favorites`;
+  if (!isCompact) {
+    return (
+      <IconButton
+        icon={HeartIcon}
+        label={label}
+        variant={variant}
+        color={isFavorite ? 'accent' : undefined}
+        isFilled={isFavorite}
+        onPress={toggleFavorite}
+        className={className}
+      />
+    );
+  }
   return (
-    <IconButton
-      icon={HeartIcon}
-      label={isFavorite ? `Remove ${title} from favorites` : `Add ${title} to favorites`}
-      color={isFavorite ? 'accent' : undefined}
-      isFilled={isFavorite}
+    <Touchable
+      aria-label={label}
       onPress={toggleFavorite}
-      {...buttonProps}
-    />
+      className={mergeClassNames('h-11 w-11 p-1.5', className)}
+    >
+      <View
+        className={mergeClassNames(
+          'grow items-center justify-center rounded-full',
+          variant === 'round' && 'bg-surface',
+        )}
+      >
+        <Icon
+          icon={HeartIcon}
+          size={20}
+          color={isFavorite ? 'accent' : 'text-muted'}
+          isFilled={isFavorite}
+        />
+      </View>
+    </Touchable>
   );
 }

@@ -68,6 +68,7 @@ export const FavoriteRow = memo(function FavoriteRow({
         title={title}
         thumbUrl={thumbUrl}
         ownerUsername={ownerUsername}
+        isCompact
         className="absolute right-1 top-1"
       />
       <IconButton
