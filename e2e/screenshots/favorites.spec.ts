@@ -1,12 +1,12 @@
 import { resolveFromRoot } from '../../scripts/paths';
 import {
   chooseBackup,
-  getButton,
   importFavorites,
   openFavoritesMenuItem,
   openTab,
   saveBackup,
 } from '../support/favorites';
+import { getButton } from '../support/projects';
 import { expect, test } from '../support/screenshotFixtures';
 
 test('favorites import', async ({ page, signIn, ravelry, captureScreen }) => {

@@ -70,7 +70,10 @@ export function FavoritesImportScreen({
               <Notice tone="danger" message={state.message} className="w-full" />
             )}
           </EmptyState>
-          <Notice message="This is a one-way copy: nothing changes on Ravelry. Import again any time to add what’s new. Your edits here are kept." />
+          <AppText variant="caption" className="px-4 text-center">
+            This is a one-way copy: nothing changes on Ravelry. Import again any time to add what’s
+            new. Your edits here are kept.
+          </AppText>
         </ScreenScrollView>
       )}
     </Screen>

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import HeartIcon from 'lucide-react-native/icons/heart';
 
 import { CONNECTION_FAILURE, createTestSession, OTHER_MEMBER, renderApp } from '../../../test/app';
 import { createPatternPage, createPatternSummary } from '../../../test/fixtures/catalog';
@@ -12,6 +11,7 @@ import {
 } from '../../../test/fixtures/favorites';
 
 import { Icon } from '@/components/common/Icon';
+import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { getFavorite, useFavoritesStore } from '@/storage/favoritesStore';
 
 const KEY = 'pattern:101';
@@ -88,9 +88,7 @@ it('renders one heart, and not the hidden list, for a tap at 5,000 favorites', a
   await app.navigate('Tabs', { screen: 'Patterns' });
   const heart = await screen.findByRole('button', { name: 'Add Hat 2 to favorites' });
   const getRenderedProps = () =>
-    screen.UNSAFE_root.findAllByType(Icon)
-      .filter(({ props }) => props.icon === HeartIcon)
-      .map(({ props }) => props);
+    screen.UNSAFE_getAllByType(FavoriteButton).map((button) => button.findByType(Icon).props);
   const previousProps = getRenderedProps();
 
   fireEvent.press(heart);
@@ -165,7 +163,7 @@ it('renames a bundle to another case of its own name', async () => {
 
 describe('the import', () => {
   function getRemotePage({ query }) {
-    const page = Number(query.page);
+    const page = Number(query.get('page'));
     const items = [{ kind: 'pattern', remoteId: page, title: `Hat ${page}`, note: '', tags: [] }];
     return { items, unsupportedCount: 0, unavailableCount: 0, totalCount: 2, hasMore: page < 2 };
   }

@@ -34,7 +34,7 @@ function StorageCaption({ countText }: { countText: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5 px-1">
       <Icon icon={SmartphoneIcon} size={14} color="text-muted" />
-      <AppText variant="caption" className="flex-1">{`${countText} saved on this phone`}</AppText>
+      <AppText variant="caption" className="flex-1">{`${countText} · Saved on this phone`}</AppText>
     </View>
   );
 }
