@@ -23,6 +23,7 @@ import { useNextPage } from '@/hooks/common/useNextPage';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { CARD_GAP, PAGE_MARGIN } from '@/styles/layout';
 
+import { ListCell } from './ListCell';
 import { NextPageFooter } from './NextPageFooter';
 import { QueryFallback } from './QueryFallback';
 
@@ -111,6 +112,7 @@ export function DataList<Item>({
       numColumns={numColumns}
       keyExtractor={(item) => String(getKey(item))}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View style={{ padding: CELL_PADDING }}>{header}</View> : null}
       ListFooterComponent={
         <View style={{ padding: CELL_PADDING }}>
