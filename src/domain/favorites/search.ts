@@ -6,7 +6,8 @@ const searchTextCache = new WeakMap<Favorite, string>();
 export function foldText(text: string): string {
   return toMatchKey(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'");
 }
 
 function getSearchText(favorite: Favorite): string {

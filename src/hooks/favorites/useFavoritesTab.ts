@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { summarizeBundles, type BundleSummary } from '@/domain/favorites/bundles';
 import { joinUnique } from '@/domain/favorites/merge';
@@ -36,7 +36,7 @@ export function useFavoritesTab(): FavoritesTab {
   const [segment, setSegment] = useState<FavoritesSegment>('all');
   const [searchText, setSearchText] = useState<string | null>(null);
   const [selectedTags, setSelectedTags] = useState<string[]>([]);
-  const query = useDeferredValue(foldText(searchText ?? ''));
+  const query = foldText(searchText ?? '');
 
   const segmentFavorites = useMemo(
     () => allFavorites.filter(({ kind }) => segment === 'all' || kind === segment),

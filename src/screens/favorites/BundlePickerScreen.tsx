@@ -1,7 +1,7 @@
 import CircleIcon from 'lucide-react-native/icons/circle';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import HeartIcon from 'lucide-react-native/icons/heart';
-import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { BottomActionBar } from '@/components/common/BottomActionBar';
 import { Button } from '@/components/common/Button';
@@ -60,8 +60,7 @@ export function BundlePickerScreen({
   const { bundleId } = route.params;
   const { favorites, bundles } = useCollection();
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
-  const matches = useMemo(() => filterFavorites(favorites, query), [favorites, query]);
+  const matches = useMemo(() => filterFavorites(favorites, searchText), [favorites, searchText]);
   const renderRow = useCallback(
     (favorite: Favorite) => <ChoiceRow favorite={favorite} bundleId={bundleId} />,
     [bundleId],
