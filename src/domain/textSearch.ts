@@ -1,4 +1,4 @@
-function normalizeForSearch(text: string): string {
+export function normalizeForSearch(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -6,9 +6,13 @@ function normalizeForSearch(text: string): string {
     .toLowerCase();
 }
 
+export function splitSearchWords(searchText: string): string[] {
+  return normalizeForSearch(searchText).split(/\s+/).filter(Boolean);
+}
+
 /** Matches a text that contains every word of `searchText`, ignoring case and accents. */
 export function createTextMatcher(searchText: string): (text: string) => boolean {
-  const words = normalizeForSearch(searchText).split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(searchText);
   return (text) => {
     const normalizedText = normalizeForSearch(text);
     return words.every((word) => normalizedText.includes(word));

@@ -6,6 +6,7 @@ import (
 	"woolwren/server/internal/auth"
 	"woolwren/server/internal/httpapi/api"
 	"woolwren/server/internal/links"
+	"woolwren/server/internal/nullable"
 )
 
 // LinksHandler serves the operations of the links area.
@@ -16,7 +17,7 @@ type LinksHandler struct {
 // ResolvePermalink implements api.StrictServerInterface.
 func (h *LinksHandler) ResolvePermalink(ctx context.Context, request api.ResolvePermalinkRequestObject) (api.ResolvePermalinkResponseObject, error) {
 	params := request.Params
-	id, err := h.Links.ResolvePermalink(ctx, auth.GetMember(ctx), params.Kind, fromOptional(params.Username), params.Permalink)
+	id, err := h.Links.ResolvePermalink(ctx, auth.GetMember(ctx), params.Kind, nullable.GetValue(params.Username), params.Permalink)
 	if err != nil {
 		return nil, err
 	}
@@ -25,7 +26,7 @@ func (h *LinksHandler) ResolvePermalink(ctx context.Context, request api.Resolve
 
 // ExpandShortLink implements api.StrictServerInterface.
 func (h *LinksHandler) ExpandShortLink(ctx context.Context, request api.ExpandShortLinkRequestObject) (api.ExpandShortLinkResponseObject, error) {
-	target, err := h.Links.ExpandShortLink(ctx, fromOptional(request.Params.Username), request.Params.Code)
+	target, err := h.Links.ExpandShortLink(ctx, nullable.GetValue(request.Params.Username), request.Params.Code)
 	if err != nil {
 		return nil, err
 	}

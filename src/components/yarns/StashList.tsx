@@ -1,0 +1,105 @@
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import SearchXIcon from 'lucide-react-native/icons/search-x';
+import VolleyballIcon from 'lucide-react-native/icons/volleyball';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+
+import { useAllocationCheck, useRefreshStash } from '@/api/stash';
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/common/EmptyState';
+import { DataList } from '@/components/data/DataList';
+import { formatRelativeTime } from '@/domain/dates';
+import { joinFacts } from '@/domain/patternText';
+import type { StashItem } from '@/domain/stashAllocation';
+import { getStashTotals } from '@/domain/stashList';
+import { formatCount } from '@/domain/text';
+import { useLengthFormat } from '@/hooks/common/useLengthFormat';
+import type { StashListState } from '@/hooks/yarns/useStashList';
+import { updateYarnsTab } from '@/storage/yarnsTabStore';
+
+import { StashRow } from './StashRow';
+
+/** Each check costs one Ravelry call per entry, so rows that scroll past are not checked. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 500, itemVisiblePercentThreshold: 25 };
+const ALLOCATION_MAX_AGE_MS = 6 * 60 * 60_000;
+
+function getItemId(item: StashItem): number {
+  return item.id;
+}
+
+function renderItem(item: StashItem): ReactElement {
+  return <StashRow {...item} />;
+}
+
+function StashSummary({ items, query }: Pick<StashListState, 'items' | 'query'>): ReactElement {
+  const { format } = useLengthFormat();
+  const { entryCount, availableYards, unknownYardageCount } = useMemo(
+    () => getStashTotals(items),
+    [items],
+  );
+  return (
+    <>
+      <AppText variant="caption" aria-live="polite">
+        {joinFacts([
+          formatCount(entryCount, 'yarn'),
+          unknownYardageCount < entryCount && format(availableYards),
+          unknownYardageCount > 0 && `${unknownYardageCount} without yardage`,
+        ])}
+      </AppText>
+      {(query.isPaused || query.isError) && (
+        <AppText variant="caption">
+          {`Last updated: ${formatRelativeTime(query.dataUpdatedAt)}`}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function StashList({ query, items, viewKey, clearFilters }: StashListState): ReactElement {
+  const refreshStash = useRefreshStash();
+  const listRef = useRef<FlashListRef<StashItem>>(null);
+  const [visibleIds, setVisibleIds] = useState<number[]>([]);
+  useAllocationCheck(visibleIds, ALLOCATION_MAX_AGE_MS);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [viewKey]);
+
+  const recordVisibleIds = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<StashItem>[] }) => {
+      // FlashList reports by index after a delay, so an item can be gone from a filtered list.
+      setVisibleIds(viewableItems.flatMap(({ item }) => item?.id ?? []));
+    },
+    [],
+  );
+
+  const emptyState = query.data?.items.length ? (
+    <EmptyState
+      icon={SearchXIcon}
+      title="Nothing in your stash matches."
+      message="Search by yarn, colorway, company or weight."
+      action={{ label: 'Show whole stash', onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon={VolleyballIcon}
+      title="Your stash is empty on the community."
+      message="Yarn that you add to your stash on Ravelry shows up here, even offline."
+      action={{ label: 'Browse yarns', onPress: () => updateYarnsTab({ segment: 'search' }) }}
+    />
+  );
+
+  return (
+    <DataList
+      ref={listRef}
+      query={query}
+      items={items}
+      getKey={getItemId}
+      renderItem={renderItem}
+      emptyState={emptyState}
+      header={items.length > 0 && <StashSummary items={items} query={query} />}
+      onRefresh={refreshStash}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={recordVisibleIds}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+
+interface YarnHeadingProps {
+  name: string;
+  description: string | null;
+  /** Badges. */
+  children?: ReactNode;
+}
+
+export function YarnHeading({ name, description, children }: YarnHeadingProps): ReactElement {
+  return (
+    <View className="-mt-1">
+      <AppText role="heading" variant="title">
+        {name}
+      </AppText>
+      {description ? <AppText variant="secondary">{description}</AppText> : null}
+      {children ? <View className="mt-2.5 flex-row flex-wrap gap-1.5">{children}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { Schemas } from '@/api/client';
+
+interface DetailPhotos {
+  photos: { id?: number; url: string; thumbUrl?: string | null }[];
+  openPhoto: (initialIndex: number) => void;
+}
+
+/** The row's image, which is already in the image cache, stands in until `recordPhotos` load. */
+export function useDetailPhotos(
+  rowThumbUrl: string | null | undefined,
+  recordPhotos: readonly Schemas['Photo'][] = [],
+): DetailPhotos {
+  const navigation = useNavigation();
+  const [firstPhoto, ...otherPhotos] = recordPhotos;
+  const photos = rowThumbUrl
+    ? [{ url: rowThumbUrl, ...firstPhoto, thumbUrl: rowThumbUrl }, ...otherPhotos]
+    : [...recordPhotos];
+  return {
+    photos,
+    openPhoto: (initialIndex) =>
+      navigation.navigate('PhotoViewer', { photos, initialIndex, hasRavelryIds: true }),
+  };
+}
