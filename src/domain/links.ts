@@ -17,7 +17,7 @@ const SITE_ORIGIN = 'https://www.ravelry.com';
 const MAX_URL_LENGTH = 4096;
 
 // React Native's URL class is a partial implementation, so the URL is split here.
-const URL_PATTERN = /^(?:(https?):\/\/)?([^/?#\s]+)([^?#]*)(?:\?[^#]*)?(?:#(.*))?$/i;
+const URL_PATTERN = /^(?:(https?):\/\/)?([^/?#\s]+)(\/[^?#]*)?(?:\?[^#]*)?(?:#(.*))?$/i;
 const APP_SCHEME_PATTERN = /^woolwren:\/\/+/i;
 const DOMAIN_PATTERN = /^(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}(?::\d+)?$/u;
 const SITE_HOST_PATTERN = /^(?:www\.)?ravelry\.com(?::80|:443)?$/i;
