@@ -5,8 +5,9 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
+import { memoizeByIdentity } from '@/domain/memoize';
 import {
   type AllocationRecords,
   applyAllocations,
@@ -32,6 +33,13 @@ export interface Stash {
   /** The entries with every known allocation subtracted; undefined until the stash has loaded. */
   items: StashItem[] | undefined;
 }
+
+const NO_RECORDS: AllocationRecords = {};
+
+/** All screens share one result, so opening a screen does no work per stash entry. */
+const getStashItems = memoizeByIdentity((entries: Schemas['StashEntry'][]) =>
+  memoizeByIdentity((records: AllocationRecords) => applyAllocations(entries, records)),
+);
 
 function updateEntries(
   queryClient: QueryClient,
@@ -86,10 +94,7 @@ export function useStash(): Stash {
     queryFn: skipToken,
   });
   const entries = query.data?.items;
-  const items = useMemo(
-    () => entries && applyAllocations(entries, records ?? {}),
-    [entries, records],
-  );
+  const items = entries && getStashItems(entries)(records ?? NO_RECORDS);
   return { query, items };
 }
 
