@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
 
 import { addRecentSearch } from '@/domain/search';
 
@@ -46,6 +47,14 @@ export const usePatternSearchStore = createAccountStore<PatternSearchState>({
     groupOrder.length > 0 ? { ...current, groupOrder } : current,
   summarize: ({ groupOrder }) => (groupOrder.length > 0 ? ['Filter order'] : []),
 });
+
+/** Returns the state that decides the results, so a new recent search causes no render. */
+export function usePatternSearchOptions(): Omit<
+  PatternSearchState,
+  'groupOrder' | 'recentSearches'
+> {
+  return usePatternSearchStore(useShallow(({ groupOrder, recentSearches, ...options }) => options));
+}
 
 export function updatePatternSearch(changes: Partial<PatternSearchState>): void {
   usePatternSearchStore.setState(changes);

@@ -18,6 +18,7 @@ import { STEP_ZOOM_SCALE, ZoomablePhoto } from './ZoomablePhoto';
 interface PhotoViewerProps {
   photos: readonly PagedPhoto[];
   initialIndex?: number;
+  onIndexChange?: (index: number) => void;
   /** Returns more buttons for the photo at `index`. */
   renderActions?: (index: number) => ReactNode;
   onClose: () => void;
@@ -27,6 +28,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({
   photos,
   initialIndex = 0,
+  onIndexChange,
   renderActions,
   onClose,
 }: PhotoViewerProps): ReactElement {
@@ -37,9 +39,14 @@ export function PhotoViewer({
   const [zoomScale, setZoomScale] = useState(1);
   const isZoomed = zoomScale > 1;
 
+  function changeIndex(index: number): void {
+    setCurrentIndex(index);
+    onIndexChange?.(index);
+  }
+
   function showPhoto(index: number): void {
     setZoomScale(1);
-    setCurrentIndex(index);
+    changeIndex(index);
     pagerRef.current?.scrollToIndex({ index, animated: false });
   }
 
@@ -52,7 +59,7 @@ export function PhotoViewer({
         pageWidth={width}
         initialIndex={initialIndex}
         scrollEnabled={!isZoomed}
-        onIndexChange={setCurrentIndex}
+        onIndexChange={changeIndex}
         renderPage={(photo, index) => (
           <ZoomablePhoto
             photo={photo}

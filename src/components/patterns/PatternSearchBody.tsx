@@ -15,7 +15,7 @@ import {
   type PatternSearchState,
   rememberPatternSearch,
   updatePatternSearch,
-  usePatternSearchStore,
+  usePatternSearchOptions,
 } from '@/storage/patternSearchStore';
 
 import { PatternResults } from './PatternResults';
@@ -65,7 +65,7 @@ export const PatternSearchBody = memo(function PatternSearchBody({
   query: string;
 }): ReactElement {
   const { selection, isStashOnly, includesSmallerSizes, isInLibrary, sort, layout } =
-    usePatternSearchStore();
+    usePatternSearchOptions();
   const stash = useStashLimits();
   const openPattern = useOpenPattern();
   const openResult = useCallback(

@@ -3,6 +3,7 @@ import ArrowDownUpIcon from 'lucide-react-native/icons/arrow-down-up';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
@@ -12,15 +13,25 @@ import { FilterChipRow } from '@/components/filters/FilterChipRow';
 import { MainTabHeader } from '@/components/navigation/MainTabHeader';
 import type { SearchInput } from '@/hooks/filters/useSearchInput';
 import { useOrderedFilterGroups } from '@/hooks/patterns/useOrderedFilterGroups';
-import { updatePatternSearch, usePatternSearchStore } from '@/storage/patternSearchStore';
+import {
+  type PatternSearchState,
+  updatePatternSearch,
+  usePatternSearchOptions,
+} from '@/storage/patternSearchStore';
 
 import { SORT_OPTIONS } from './sortOptions';
+
+/** Closes the keyboard, which would hide the changed results. */
+function applyChanges(changes: Partial<PatternSearchState>): void {
+  Keyboard.dismiss();
+  updatePatternSearch(changes);
+}
 
 export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProps'>): ReactElement {
   const navigation = useNavigation();
   const { groups } = useOrderedFilterGroups();
   const { selection, isStashOnly, includesSmallerSizes, isInLibrary, sort, layout } =
-    usePatternSearchStore();
+    usePatternSearchOptions();
   const [isSortMenuVisible, setIsSortMenuVisible] = useState(false);
   const isGrid = layout === 'grid';
 
@@ -28,7 +39,7 @@ export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProp
     <Chip
       label="In my library"
       isSelected={isInLibrary}
-      onPress={() => updatePatternSearch({ isInLibrary: !isInLibrary })}
+      onPress={() => applyChanges({ isInLibrary: !isInLibrary })}
     />
   );
   const actions = (
@@ -37,7 +48,7 @@ export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProp
       <IconButton
         icon={isGrid ? ListIcon : LayoutGridIcon}
         label={isGrid ? 'Show as list' : 'Show as grid'}
-        onPress={() => updatePatternSearch({ layout: isGrid ? 'list' : 'grid' })}
+        onPress={() => applyChanges({ layout: isGrid ? 'list' : 'grid' })}
       />
     </>
   );
@@ -53,7 +64,7 @@ export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProp
         <FilterChipRow
           groups={groups}
           selection={selection}
-          onChange={(nextSelection) => updatePatternSearch({ selection: nextSelection })}
+          onChange={(nextSelection) => applyChanges({ selection: nextSelection })}
           onOpenFilters={() => navigation.navigate('PatternFilters')}
           otherFilterCount={Number(isStashOnly) + Number(isInLibrary)}
           lastChip={!isInLibrary && libraryChip}
@@ -61,13 +72,13 @@ export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProp
           <Chip
             label="Fits my stash"
             isSelected={isStashOnly}
-            onPress={() => updatePatternSearch({ isStashOnly: !isStashOnly })}
+            onPress={() => applyChanges({ isStashOnly: !isStashOnly })}
           />
           {isStashOnly && (
             <Chip
               label="Smaller sizes too"
               isSelected={includesSmallerSizes}
-              onPress={() => updatePatternSearch({ includesSmallerSizes: !includesSmallerSizes })}
+              onPress={() => applyChanges({ includesSmallerSizes: !includesSmallerSizes })}
             />
           )}
           {isInLibrary && libraryChip}
@@ -78,7 +89,7 @@ export function PatternSearchHeader({ fieldProps }: Pick<SearchInput, 'fieldProp
         title="Sort by"
         options={SORT_OPTIONS}
         selectedValue={sort}
-        onSelect={(nextSort) => updatePatternSearch({ sort: nextSort })}
+        onSelect={(nextSort) => applyChanges({ sort: nextSort })}
         onClose={() => setIsSortMenuVisible(false)}
       />
     </>

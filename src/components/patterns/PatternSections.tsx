@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/client';
 import type { QueryState } from '@/api/queryState';
@@ -14,10 +14,8 @@ interface PatternSectionsProps {
   query: QueryState<Schemas['PatternDetail']>;
 }
 
-/** Everything below the fold, rendered in the background after the screen's first frame. */
-export function PatternSections({ pattern, query }: PatternSectionsProps): ReactElement | null {
-  const isFirstFramePainted = useDeferredValue(true, false);
-  if (!isFirstFramePainted) return null;
+/** Everything below the fold. */
+export function PatternSections({ pattern, query }: PatternSectionsProps): ReactElement {
   return (
     <>
       <YarnNeededSection pattern={pattern} detail={query.data} />

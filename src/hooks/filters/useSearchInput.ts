@@ -36,6 +36,13 @@ export function useSearchInput(onSubmit?: (query: string) => void): SearchInput 
     return () => clearTimeout(timer);
   }, [text]);
 
+  // Android's back button hides the keyboard but leaves the field focused.
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, [isFocused]);
+
   function submit(submittedText: string): void {
     Keyboard.dismiss();
     const link = findRavelryUrl(submittedText);

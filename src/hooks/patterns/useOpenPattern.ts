@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Schemas } from '@/api/client';
 
@@ -7,7 +8,10 @@ import type { Schemas } from '@/api/client';
 export function useOpenPattern(): (summary: Schemas['PatternSummary']) => void {
   const navigation = useNavigation();
   return useCallback(
-    (summary) => navigation.navigate('PatternDetail', { patternId: summary.id, summary }),
+    (summary) => {
+      Keyboard.dismiss();
+      navigation.navigate('PatternDetail', { patternId: summary.id, summary });
+    },
     [navigation],
   );
 }

@@ -5,7 +5,6 @@ import type { Schemas } from '@/api/client';
 import { usePattern } from '@/api/patterns';
 import type { QueryState } from '@/api/queryState';
 import { useRefreshStash } from '@/api/stash';
-import { useServices } from '@/services';
 
 interface DetailPhoto {
   id?: number;
@@ -19,7 +18,6 @@ interface PatternDetailState {
   summaryQuery: QueryState<Schemas['PatternSummary']>;
   photos: DetailPhoto[];
   openPhoto: (initialIndex: number) => void;
-  sharePattern: () => void;
   refreshPattern: () => Promise<unknown>;
 }
 
@@ -41,7 +39,6 @@ export function usePatternDetail(
   rowSummary?: Schemas['PatternSummary'],
 ): PatternDetailState {
   const navigation = useNavigation();
-  const { sharing, crashReporter } = useServices();
   const query = usePattern(patternId);
   const refreshStash = useRefreshStash();
   const {
@@ -70,9 +67,6 @@ export function usePatternDetail(
     photos,
     openPhoto: (initialIndex) =>
       navigation.navigate('PhotoViewer', { photos, initialIndex, hasRavelryIds: true }),
-    sharePattern: () => {
-      if (detail) sharing.shareText(detail.ravelryUrl).catch(crashReporter.reportError);
-    },
     refreshPattern: () => Promise.all([refetch(), refreshStash()]),
   };
 }

@@ -135,6 +135,28 @@ test('"See all" lists the candidates that the panel omits', async () => {
   expect(await screen.findByText('Yarn 5')).toBeOnTheScreen();
 });
 
+test.each([
+  [/^Brook Merino, In your stash/, 'StashDetail'],
+  ['Fellside DK, Suggested · 5 skeins of 123 yd', 'YarnDetail'],
+  ['Projects', 'ProjectGallery'],
+  ['Cast on', 'CastOn'],
+])('the button %s opens %s', async (buttonName, expected) => {
+  const yarn = { yarnId: 5, name: 'Fellside DK', yardsPerSkein: 123, thumbUrl: null };
+  const app = await renderDetail(SCARF, [{}], {
+    'GET /patterns/{patternId}/yarns': { items: [yarn] },
+  });
+
+  await app.user.press(await findButton(buttonName));
+
+  expect(app.getRouteName()).toBe(expected);
+});
+
+test('a pattern without a download has no PDF button', async () => {
+  await renderDetail({ ...SCARF, hasDownload: false });
+  await screen.findByText(SCARF.notes);
+  expect(screen.queryByRole('button', { name: 'PDF' })).toBeNull();
+});
+
 test('Share sends the link to the pattern on Ravelry', async () => {
   const app = await renderDetail(SCARF);
   await app.user.press(await findButton('Share'));

@@ -1,14 +1,11 @@
-import Share2Icon from 'lucide-react-native/icons/share-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
-import { IconButton } from '@/components/common/IconButton';
 import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { DataDetail } from '@/components/data/DataDetail';
-import { FavoriteButton } from '@/components/favorites/FavoriteButton';
-import { QueueButton } from '@/components/library/QueueButton';
 import { PatternActionBar } from '@/components/patterns/PatternActionBar';
 import { PatternFacts } from '@/components/patterns/PatternFacts';
+import { PatternHeaderActions } from '@/components/patterns/PatternHeaderActions';
 import { PatternHeading } from '@/components/patterns/PatternHeading';
 import { PatternSections } from '@/components/patterns/PatternSections';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
@@ -17,12 +14,14 @@ import type { RootScreenProps } from '@/navigation/types';
 
 export function PatternDetailScreen({ route }: RootScreenProps<'PatternDetail'>): ReactElement {
   const { patternId, summary } = route.params;
-  const { query, summaryQuery, photos, openPhoto, sharePattern, refreshPattern } = usePatternDetail(
+  const { query, summaryQuery, photos, openPhoto, refreshPattern } = usePatternDetail(
     patternId,
     summary,
   );
   const refreshControl = usePullToRefresh(refreshPattern);
   const detail = query.data;
+  // The first frame has only the photo, heading and facts; the rest renders in the background.
+  const isPastFirstFrame = useDeferredValue(true, false);
 
   return (
     <DataDetail query={summaryQuery} screenTitle="Pattern">
@@ -31,34 +30,26 @@ export function PatternDetailScreen({ route }: RootScreenProps<'PatternDetail'>)
           title={pattern.name}
           photos={photos}
           onPhotoPress={openPhoto}
-          renderActions={(variant) => (
-            <>
-              {detail && (
-                <IconButton
-                  icon={Share2Icon}
-                  iconSize={22}
-                  label="Share"
-                  variant={variant}
-                  onPress={sharePattern}
-                />
-              )}
-              <QueueButton patternId={patternId} variant={variant} />
-              <FavoriteButton
-                kind="pattern"
-                remoteId={patternId}
-                title={pattern.name}
-                thumbUrl={pattern.thumbUrl}
+          renderActions={(variant) =>
+            isPastFirstFrame && (
+              <PatternHeaderActions
+                pattern={pattern}
+                ravelryUrl={detail?.ravelryUrl}
                 variant={variant}
               />
-            </>
-          )}
+            )
+          }
           banner={<ConnectionBanner />}
-          footer={<PatternActionBar pattern={pattern} hasDownload={detail?.hasDownload ?? false} />}
+          footer={
+            isPastFirstFrame && (
+              <PatternActionBar pattern={pattern} hasDownload={detail?.hasDownload ?? false} />
+            )
+          }
           refreshControl={refreshControl}
         >
           <PatternHeading pattern={pattern} />
           <PatternFacts pattern={pattern} detail={detail} />
-          <PatternSections pattern={pattern} query={query} />
+          {isPastFirstFrame && <PatternSections pattern={pattern} query={query} />}
         </PhotoDetailLayout>
       )}
     </DataDetail>

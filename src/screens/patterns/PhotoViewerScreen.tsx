@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useLargePhotoUrl } from '@/api/largePhoto';
 import { PhotoViewer } from '@/components/common/PhotoViewer';
@@ -9,7 +9,7 @@ export function PhotoViewerScreen({
   route,
 }: RootScreenProps<'PhotoViewer'>): ReactElement {
   const { photos, initialIndex, hasRavelryIds } = route.params;
-  const currentIndex = initialIndex;
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const largeUrl = useLargePhotoUrl(hasRavelryIds ? photos[currentIndex]?.id : undefined);
   return (
     <PhotoViewer
@@ -17,6 +17,7 @@ export function PhotoViewerScreen({
         index === currentIndex && largeUrl ? { url: largeUrl, thumbUrl: photo.url } : photo,
       )}
       initialIndex={initialIndex}
+      onIndexChange={setCurrentIndex}
       onClose={() => navigation.goBack()}
     />
   );
