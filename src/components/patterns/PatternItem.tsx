@@ -117,8 +117,9 @@ export const PatternItem = memo(function PatternItem({
           remoteId={pattern.id}
           title={pattern.name}
           thumbUrl={pattern.thumbUrl}
+          isCompact
           variant={layout === 'grid' ? 'round' : 'plain'}
-          className={layout === 'grid' ? 'absolute right-1.5 top-1.5' : 'absolute right-0.5 top-1'}
+          className={layout === 'grid' ? 'absolute right-0.5 top-0.5' : 'absolute right-0.5 top-1'}
         />
       )}
     </View>
