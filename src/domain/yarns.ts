@@ -31,6 +31,6 @@ export function createCompanyGroup(companies: FilterOption[]): FilterGroup {
 /** Returns, for example, "75% Merino, 25% Nylon"; empty if there are no fibers. */
 export function formatFibers(fibers: readonly Schemas['YarnFiber'][]): string {
   return fibers
-    .map(({ name, percentage }) => (percentage === null ? name : `${percentage}% ${name}`))
+    .map(({ name, percentage }) => (percentage === null ? name : `${percentage}%\u00a0${name}`))
     .join(', ');
 }

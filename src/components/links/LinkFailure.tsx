@@ -1,6 +1,6 @@
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import UnlinkIcon from 'lucide-react-native/icons/unlink';
-import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
@@ -24,8 +24,8 @@ export function LinkFailure({ query, url, notFoundMessage }: LinkFailureProps): 
   const errorMessage = isNotFound ? notFoundMessage : getErrorMessage(query.error);
   return (
     <EmptyState
-      icon={isOffline ? WifiOffIcon : UnlinkIcon}
-      title={isOffline ? 'You’re offline' : 'Couldn’t open this link'}
+      icon={isOffline ? CloudOffIcon : UnlinkIcon}
+      title={isOffline ? 'Needs connection' : 'Couldn’t open this link'}
       message={isOffline ? 'This link will open when you’re back online.' : errorMessage}
       action={isNotFound ? undefined : { label: 'Retry', onPress: () => void query.refetch() }}
     >

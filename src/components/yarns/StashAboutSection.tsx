@@ -30,7 +30,7 @@ export const StashAboutSection = memo(function StashAboutSection({
     { label: 'Stored in', value: detail.location },
     { label: 'Length per skein', value: yardsPerSkein === null ? null : format(yardsPerSkein) },
     { label: 'Added', value: addedAt && formatCalendarDate(toCalendarDate(new Date(addedAt))) },
-    { label: 'Fiber', value: formatFibers(detail.fibers), isFullWidth: true },
+    { label: 'Fiber', value: formatFibers(detail.fibers) },
     { label: 'Tags', value: detail.tags.join(', '), isFullWidth: true },
   ];
 

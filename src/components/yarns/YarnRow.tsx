@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import type { Schemas } from '@/api/client';
 import { Badge } from '@/components/common/Badge';
 import { RatingBadge } from '@/components/common/RatingBadge';
+import { joinFacts } from '@/domain/patternText';
 
 import { YarnCard } from './YarnCard';
 
@@ -16,10 +17,9 @@ export const YarnRow = memo(function YarnRow({ yarn, onPress }: YarnRowProps): R
   return (
     <YarnCard
       name={name}
-      description={companyName ?? ''}
+      description={joinFacts([companyName, gramsPerSkein !== null && `${gramsPerSkein}\u00a0g`])}
       thumbUrl={yarn.thumbUrl}
       yards={yardsPerSkein}
-      yardageSuffix={gramsPerSkein === null ? undefined : `/ ${gramsPerSkein} g`}
       badgeLabels={[weight?.label, isDiscontinued && 'Discontinued']}
       onPress={() => onPress(yarn)}
     >
