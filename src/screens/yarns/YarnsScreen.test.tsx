@@ -27,7 +27,7 @@ const yarn = {
 };
 const api = {
   'GET /stash': { items: [merino, tweed, handspun] },
-  'GET /patterns': createPatternPage([createPatternSummary()]),
+  'GET /patterns': { ...createPatternPage([createPatternSummary()]), total: null },
   'GET /yarns': { items: [yarn], total: 1, nextCursor: null },
   'GET /yarns/filters': { groups: [] },
   'GET /yarns/companies': { items: [{ value: 'cairn-mill', label: 'Cairn Mill', yarnCount: 3 }] },
