@@ -13,17 +13,26 @@ export async function closeServer(server: net.Server): Promise<void> {
   await once(server.close(), 'close');
 }
 
+// A child binds its port some time after the check. Until then the kernel could assign a port of
+// the ephemeral range to another socket, so each process rotates through its own block below it.
+const PORT_BLOCK_SIZE = 20;
+const FIRST_BLOCK_PORT = 10_000 + (process.pid % 1_000) * PORT_BLOCK_SIZE;
+let allocationCount = 0;
+
+async function findFreePort(): Promise<number> {
+  for (let attempt = 0; attempt < PORT_BLOCK_SIZE; attempt++) {
+    const port = FIRST_BLOCK_PORT + (allocationCount++ % PORT_BLOCK_SIZE);
+    if ((await getListenErrorCode(LOOPBACK_HOST, port)) === null) return port;
+  }
+  throw new Error(`All ${PORT_BLOCK_SIZE} ports from ${FIRST_BLOCK_PORT} are in use.`);
+}
+
 /** Returns a distinct free loopback port for each of `names`. */
 export async function findFreePorts<Name extends string>(
   names: Name[],
 ): Promise<Record<Name, number>> {
-  const servers = names.map(() => net.createServer());
-  const ports = await Promise.all(servers.map(listenOnFreePort));
-  await Promise.all(servers.map(closeServer));
-  return Object.fromEntries(names.map((name, index) => [name, ports[index]])) as Record<
-    Name,
-    number
-  >;
+  const entries = await Promise.all(names.map(async (name) => [name, await findFreePort()]));
+  return Object.fromEntries(entries) as Record<Name, number>;
 }
 
 /** Returns the error code of listening on `host`:`port`, or null if the address is available. */
