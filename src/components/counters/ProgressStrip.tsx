@@ -30,7 +30,7 @@ export function ProgressStrip({ counter, onPress }: ProgressStripProps): ReactEl
         className="absolute inset-y-0 left-0 bg-primary-tint"
         style={{ width: `${percent}%` }}
       />
-      <View className="min-h-11 flex-row items-center gap-1.5 px-4 py-1">
+      <View className="min-h-11 flex-row items-center gap-1 px-4 py-1">
         {percent === 100 && <Icon icon={CircleCheckIcon} size={18} />}
         <AppText
           variant="label"

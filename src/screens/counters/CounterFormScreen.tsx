@@ -41,7 +41,7 @@ export function CounterFormScreen({ route }: RootScreenProps<'CounterForm'>): Re
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Left sleeve"
+        placeholder="e.g. Left sleeve"
         autoFocus={isNew}
         maxCharacterCount={MAX_NAME_LENGTH}
       />

@@ -14,6 +14,7 @@ import { formatScheduleRows } from '@/domain/counters/labels';
 import { removeReminder, saveReminder } from '@/domain/counters/reminders';
 import type { RootScreenProps } from '@/navigation/types';
 import { updateActiveCounter, useActiveCounter } from '@/storage/counterStore';
+import { useHasLargeText } from '@/styles/layout';
 
 export function ReminderFormScreen({ route }: RootScreenProps<'ReminderForm'>): ReactElement {
   const { projectId, reminderId } = route.params;
@@ -32,6 +33,8 @@ export function ReminderFormScreen({ route }: RootScreenProps<'ReminderForm'>): 
   });
   const { control } = form;
   const schedule = parseSchedule(useWatch({ control }));
+  const hasLargeText = useHasLargeText();
+  const fieldClassName = hasLargeText ? undefined : 'flex-1';
 
   return (
     <RecordForm
@@ -48,7 +51,7 @@ export function ReminderFormScreen({ route }: RootScreenProps<'ReminderForm'>): 
         control={control}
         name="text"
         label="What to do"
-        placeholder="Decrease 2 stitches"
+        placeholder="e.g. Decrease 2 stitches"
         autoFocus={!reminder}
         maxCharacterCount={MAX_REMINDER_LENGTH}
       />
@@ -58,20 +61,20 @@ export function ReminderFormScreen({ route }: RootScreenProps<'ReminderForm'>): 
         label="First row"
         hint={`You are on row ${count.row}.`}
       />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-5">
+      <View className={hasLargeText ? 'gap-5' : 'flex-row gap-3'}>
         <NumberField
           control={control}
           name="interval"
           label="Every … rows"
           hint="Blank for one row only"
-          className="min-w-36 flex-1"
+          className={fieldClassName}
         />
         <NumberField
           control={control}
           name="occurrenceCount"
           label="Times in all"
           hint="Blank for no end"
-          className="min-w-36 flex-1"
+          className={fieldClassName}
         />
       </View>
       {schedule && <Notice icon={BellIcon} message={formatScheduleRows(schedule)} />}

@@ -41,7 +41,7 @@ export function RepeatFormScreen({ route }: RootScreenProps<'RepeatForm'>): Reac
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Cable chart"
+        placeholder="e.g. Cable chart"
         autoFocus={!repeat}
         maxCharacterCount={MAX_NAME_LENGTH}
       />
