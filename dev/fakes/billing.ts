@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import type { Entitlement, Product } from '@/domain/subscription';
 import type { Billing } from '@/services/billing';
 
+/** "absent" behaves like the production build, which has no store. */
 export const STORE_STATES = [
   'new',
   'trial',
@@ -10,6 +11,7 @@ export const STORE_STATES = [
   'expired',
   'refused',
   'unreachable',
+  'absent',
 ] as const;
 
 export type StoreState = (typeof STORE_STATES)[number];
@@ -53,11 +55,14 @@ export function createFakeBilling(account: StoreAccount): Billing {
 
   return {
     async getProduct() {
-      const isTrialUsed = fetchState() in REMAINING_DAYS;
+      const state = fetchState();
+      if (state === 'absent') return null;
+      const isTrialUsed = state in REMAINING_DAYS;
       return isTrialUsed ? { ...PRODUCT, trialDays: 0 } : PRODUCT;
     },
     async purchase() {
       const state = fetchState();
+      if (state === 'absent') return { outcome: 'unavailable' };
       if (state === 'refused') return { outcome: 'refused' };
       const purchasedState = state === 'new' || state === 'trial' ? 'trial' : 'active';
       account.writeState(purchasedState);

@@ -4,17 +4,10 @@ const nodeSetTimeout = globalThis.setTimeout;
 
 /**
  * React Navigation, FlashList and TanStack Query update state from timers, which can fire between
- * two steps of a test. Testing Library clears IS_REACT_ACT_ENVIRONMENT only while it waits.
+ * two steps of a test.
  */
-function setTimeoutInAct(
-  callback: (...args: unknown[]) => void,
-  delay?: number,
-  ...args: unknown[]
-) {
-  return nodeSetTimeout(() => {
-    if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(() => void callback(...args));
-    else callback(...args);
-  }, delay);
+function setTimeoutInAct(callback, delay, ...args) {
+  return nodeSetTimeout(() => act(() => void callback(...args)), delay);
 }
 
 globalThis.setTimeout = setTimeoutInAct;

@@ -8,6 +8,8 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Notice } from '@/components/common/Notice';
 import { useDeleteData } from '@/hooks/settings/useDeleteData';
 
+import { PendingPhotosNotice } from './PendingPhotosNotice';
+
 function describeFailure(error: Error): string {
   return hasErrorCode(error, 'network_error')
     ? 'Needs connection. Your data is still on this phone.'
@@ -45,6 +47,7 @@ export function DeleteDataButton(): ReactElement {
         onConfirm={() => submit()}
         onCancel={closeDialog}
       >
+        <PendingPhotosNotice consequence="Unsent photos are erased too." />
         {error && <Notice tone="danger" message={describeFailure(error)} />}
       </ConfirmDialog>
     </>

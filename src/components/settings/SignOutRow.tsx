@@ -7,6 +7,8 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 
+import { PendingPhotosNotice } from './PendingPhotosNotice';
+
 export function SignOutRow(): ReactElement {
   const { username } = useAccount();
   const { signOut } = useSessionManager();
@@ -26,7 +28,9 @@ export function SignOutRow(): ReactElement {
         confirmLabel="Sign out"
         onConfirm={signOut}
         onCancel={() => setIsDialogVisible(false)}
-      />
+      >
+        <PendingPhotosNotice consequence="Uploading continues when you sign in again on this phone." />
+      </ConfirmDialog>
     </>
   );
 }

@@ -26,7 +26,7 @@ const OUTCOME_NOTICES: Record<BillingOutcome, ComponentProps<typeof Notice> | nu
   },
   refused: {
     tone: 'danger',
-    message: 'The app store declined the purchase. Check your payment method and try again.',
+    message: 'The app store declined the purchase. Check your payment method.',
   },
   unavailable: { tone: 'warning', message: 'Purchases aren’t available on this phone.' },
   unreachable: {
@@ -40,7 +40,7 @@ export function SubscriptionCard(): ReactElement {
   const openLink = useOpenLink();
   const product = productQuery.data;
   const noticeProps = outcome && OUTCOME_NOTICES[outcome];
-  const notice = noticeProps && <Notice {...noticeProps} />;
+  const notice = noticeProps && <Notice {...noticeProps} className="bg-surface" />;
   const restoreButton = (
     <Button
       label="Restore"

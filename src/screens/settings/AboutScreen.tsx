@@ -1,3 +1,6 @@
+import ServerIcon from 'lucide-react-native/icons/server';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
@@ -6,8 +9,9 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { StackHeader } from '@/components/common/StackHeader';
+import { ExplanationRow } from '@/components/settings/ExplanationRow';
 import { Mosaic } from '@/components/signIn/Mosaic';
-import { DATA_USE_NOTICE, INDEPENDENCE_NOTICE } from '@/constants/notices';
+import { INDEPENDENCE_NOTICE } from '@/constants/notices';
 import { useServices } from '@/services';
 
 export function AboutScreen(): ReactElement {
@@ -21,8 +25,22 @@ export function AboutScreen(): ReactElement {
           <AppText>{INDEPENDENCE_NOTICE}</AppText>
         </Card>
         <SectionTitle title="Your data" />
-        <Card>
-          <AppText>{DATA_USE_NOTICE}</AppText>
+        <Card className="gap-4">
+          <ExplanationRow
+            icon={SmartphoneIcon}
+            title="On this phone"
+            text="Your favorites, counters, drafts and PDFs, and a copy of your Ravelry data for offline use."
+          />
+          <ExplanationRow
+            icon={ServerIcon}
+            title="On our server"
+            text="Your Ravelry data passes through it. It keeps the photos you upload, the posts you report and, for 30 days, the projects and replies you send. Reports and support messages are emailed to us."
+          />
+          <ExplanationRow
+            icon={ShieldCheckIcon}
+            title="Private by design"
+            text="We never see your password or sell your data. Crash reports hold none of your notes or posts."
+          />
         </Card>
         <AppText variant="caption" className="text-center">
           Version {appVersion}

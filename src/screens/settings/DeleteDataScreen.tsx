@@ -14,7 +14,6 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { StackHeader } from '@/components/common/StackHeader';
-import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { DeleteDataButton } from '@/components/settings/DeleteDataButton';
 import { ExplanationRow } from '@/components/settings/ExplanationRow';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
@@ -30,7 +29,7 @@ export function DeleteDataScreen({ navigation }: RootScreenProps<'DeleteData'>):
   const openLink = useOpenLink();
   return (
     <Screen
-      header={<StackHeader title="Delete my data" banner={<ConnectionBanner />} />}
+      header={<StackHeader title="Delete my data" />}
       footer={
         <BottomActionBar>
           <DeleteDataButton />
@@ -48,7 +47,7 @@ export function DeleteDataScreen({ navigation }: RootScreenProps<'DeleteData'>):
           <ExplanationRow
             icon={ServerIcon}
             title="On our server"
-            text="Our copies of your photos, posts and projects, and your reports."
+            text="Our copies of your photos, posts and projects, and your reports. To erase messages that were emailed to us, contact support."
           />
           <ListRow
             title="Back up first"

@@ -7,6 +7,7 @@ import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { StackHeader } from '@/components/common/StackHeader';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { DownloadsRow } from '@/components/settings/DownloadsRow';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { SubscriptionCard } from '@/components/settings/SubscriptionCard';
 import type { RootScreenProps } from '@/navigation/types';
@@ -19,7 +20,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         <AppearanceSection />
         <SectionTitle title="Your data" />
         <Card className="py-1">
-          <ListRow title="Downloaded PDFs" onPress={() => navigation.navigate('Downloads')} />
+          <DownloadsRow />
           <ListRow title="Back up or restore" onPress={() => navigation.navigate('Backup')} />
           <ListRow title="Blocked members" onPress={() => navigation.navigate('BlockedMembers')} />
         </Card>

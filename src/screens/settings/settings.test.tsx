@@ -17,6 +17,7 @@ import { getAccountDirectory } from '@/storage/accountFiles';
 import { activateAccount } from '@/storage/createStore';
 import { saveEntitlement, useEntitlementStore } from '@/storage/entitlementStore';
 import { cacheStorage, dataStorage } from '@/storage/mmkv';
+import { addUpload } from '@/storage/photoUploadStore';
 import { pinQuery } from '@/storage/pinnedQueries';
 import { createQueryCacheStorage } from '@/storage/queryCacheStorage';
 
@@ -226,12 +227,40 @@ function waitForSignInScreen() {
   return screen.findByRole('button', { name: 'Sign in with community' });
 }
 
+describe('a Settings row', () => {
+  it.each([
+    ['Downloaded PDFs, None', 'Downloads'],
+    ['Back up or restore', 'Backup'],
+    ['Blocked members', 'BlockedMembers'],
+    ['Contact support', 'Support'],
+    ['Terms of use', 'Terms'],
+    ['Privacy', 'Privacy'],
+    ['About Woolwren', 'About'],
+    ['Delete my data', 'DeleteData'],
+  ])('"%s" opens %s', async (name, expected) => {
+    const app = await renderApp({ route: ['Settings'] });
+
+    await pressButton(app, name);
+
+    expect(app.getRouteName()).toBe(expected);
+  });
+});
+
 describe('Sign out', () => {
   async function signOut(app) {
     await pressButton(app, 'Sign out');
     await app.user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
     await waitForSignInScreen();
   }
+
+  it('warns of pending photos', async () => {
+    const prepare = () => ['a', 'b'].forEach((id) => addUpload(WREN.userId, id, 7));
+    const app = await renderApp({ route: ['Settings'], isOffline: true, prepare });
+
+    await pressButton(app, 'Sign out');
+
+    expect(screen.getByText(/^2 photos haven’t reached Ravelry yet/)).toBeVisible();
+  });
 
   it("keeps a pinned query, such as a downloaded PDF's pattern", async () => {
     await signOut(await renderApp({ route: ['Settings'], prepare: storeMemberData }));
