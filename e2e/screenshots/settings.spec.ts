@@ -79,6 +79,27 @@ test('settings', async ({ page, signIn, setOffline, captureScreen }) => {
   await captureScreen('delete-data-offline');
 });
 
+test('sign-out with pending photos', async ({ page, signIn, restartApp, captureScreen }) => {
+  const { userId } = await signIn();
+  const uploads = ['a', 'b'].map((id) => ({
+    id,
+    projectId: 1,
+    state: 'failed',
+    hasBeenSent: false,
+  }));
+  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+    key: `woolwren.data\\account/${userId}/photo-uploads`,
+    value: JSON.stringify({ version: 1, state: { uploads } }),
+  });
+  await restartApp();
+
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+
+  await expect(page.getByText('2 photos haven’t reached Ravelry')).toBeVisible();
+  await captureScreen('sign-out-pending-photos');
+});
+
 test('recovery', async ({ page, signIn, captureScreen }) => {
   await signIn();
   // The subscription card formats a date while it renders.

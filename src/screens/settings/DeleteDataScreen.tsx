@@ -47,7 +47,7 @@ export function DeleteDataScreen({ navigation }: RootScreenProps<'DeleteData'>):
           <ExplanationRow
             icon={ServerIcon}
             title="On our server"
-            text="Our copies of your photos, posts and projects, and your reports. To erase messages that were emailed to us, contact support."
+            text="Its copies of your photos, projects, replies, reports and support messages. To erase what was emailed to our team, contact support."
           />
           <ListRow
             title="Back up first"
