@@ -104,6 +104,7 @@ test('recovery', async ({ page, signIn, captureScreen }) => {
   await signIn();
   // The subscription card formats a date while it renders.
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- The fault exists only in this page.
     Date.prototype.toLocaleDateString = () => {
       throw new Error('Injected render error');
     };
