@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
+import { resolveFromRoot } from '../../scripts/paths';
 import {
   chooseBackup,
   importFavorites,
@@ -107,4 +108,16 @@ test('a repeated import of thousands of favorites adds nothing', async ({ page, 
   await importFavorites(page);
 
   await expect(page.getByText('You’re up to date')).toBeVisible();
+});
+
+test('the restore summary names the other account that a backup came from', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('newbie');
+  await openFavoritesMenuItem(page, 'Back up or restore');
+
+  await chooseBackup(page, resolveFromRoot('test/fixtures/version1/backup.json'));
+
+  await expect(page.getByRole('dialog')).toContainText('This backup is from wren’s account');
 });
