@@ -102,7 +102,11 @@ test('two accounts on one device see none of each other’s favorites', async ({
   await expect(page.getByText('37 favorites · Saved on this phone')).toBeVisible();
 });
 
-test('a repeated import of thousands of favorites adds nothing', async ({ page, signIn, stack }) => {
+test('a repeated import of thousands of favorites adds nothing', async ({
+  page,
+  signIn,
+  stack,
+}) => {
   const { accessToken } = await signIn('hoarder');
   const response = await page.request.get(`${stack.apiUrl}/favorites?page=1`, {
     headers: { Authorization: `Bearer ${accessToken}` },

@@ -1,19 +1,13 @@
-import { toMatchKey, type Collection, type Favorite } from './model';
+import { normalizeForSearch } from '../textSearch';
+import type { Collection, Favorite } from './model';
 
 const searchTextCache = new WeakMap<Favorite, string>();
-
-/** Ignores case and Latin accents. */
-export function foldText(text: string): string {
-  return toMatchKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'");
-}
 
 function getSearchText(favorite: Favorite): string {
   const { title, ownerUsername = '', note, tags } = favorite;
   const text =
-    searchTextCache.get(favorite) ?? foldText([title, ownerUsername, note, ...tags].join(' '));
+    searchTextCache.get(favorite) ??
+    normalizeForSearch([title, ownerUsername, note, ...tags].join(' '));
   searchTextCache.set(favorite, text);
   return text;
 }
@@ -32,7 +26,7 @@ export function filterFavorites(
   query: string,
   tags: readonly string[] = [],
 ): Favorite[] {
-  const words = foldText(query).split(' ').filter(Boolean);
+  const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
   return favorites.filter(
     (favorite) =>
       tags.every((tag) => favorite.tags.includes(tag)) &&

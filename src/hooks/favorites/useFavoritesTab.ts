@@ -3,9 +3,10 @@ import { useMemo, useState } from 'react';
 import { summarizeBundles, type BundleSummary } from '@/domain/favorites/bundles';
 import { joinUnique } from '@/domain/favorites/merge';
 import type { Favorite, FavoriteKind } from '@/domain/favorites/model';
-import { filterFavorites, foldText } from '@/domain/favorites/search';
+import { filterFavorites } from '@/domain/favorites/search';
 import { rankTags } from '@/domain/favorites/tags';
 import { toggleValue } from '@/domain/filters';
+import { createTextMatcher } from '@/domain/textSearch';
 
 import { useCollection } from './useCollection';
 
@@ -36,7 +37,7 @@ export function useFavoritesTab(): FavoritesTab {
   const [segment, setSegment] = useState<FavoritesSegment>('all');
   const [searchText, setSearchText] = useState<string | null>(null);
   const [selectedTags, setSelectedTags] = useState<string[]>([]);
-  const query = foldText(searchText ?? '');
+  const query = searchText?.trim() ?? '';
 
   const segmentFavorites = useMemo(
     () => allFavorites.filter(({ kind }) => segment === 'all' || kind === segment),
@@ -52,7 +53,8 @@ export function useFavoritesTab(): FavoritesTab {
   );
   const bundles = useMemo(() => {
     if (segment !== 'bundles') return [];
-    const matches = allBundles.filter(({ name }) => foldText(name).includes(query));
+    const matchesQuery = createTextMatcher(query);
+    const matches = allBundles.filter(({ name }) => matchesQuery(name));
     return summarizeBundles(matches, allFavorites);
   }, [segment, allBundles, allFavorites, query]);
 
