@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import { memo, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/client';
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FactGrid } from '@/components/common/FactGrid';
 import { MarkdownView } from '@/components/common/markdown/MarkdownView';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { ViewOnRavelryButton } from '@/components/links/ViewOnRavelryButton';
 import { formatDifficulty, formatRowGauge } from '@/domain/patternText';
 import { formatCount } from '@/domain/text';
-import { useOpenInBrowser } from '@/hooks/links/useOpenInBrowser';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
 
 /** The remaining facts, the designer's notes and the credit. Memoized, as notes can be long. */
@@ -22,7 +20,6 @@ export const PatternAboutSection = memo(function PatternAboutSection({
 }): ReactElement {
   const navigation = useNavigation();
   const openLink = useOpenLink();
-  const openInBrowser = useOpenInBrowser();
   const { summary, sizesText, difficulty, ratingCount, favoriteCount, languages, gauge } = detail;
   const facts = [
     {
@@ -67,14 +64,7 @@ export const PatternAboutSection = memo(function PatternAboutSection({
       <AppText variant="caption" className="mt-1 text-center">
         {`Pattern and photos © ${summary.designerName ?? 'the designer'}`}
       </AppText>
-      <Button
-        variant="surface"
-        size="small"
-        icon={ExternalLinkIcon}
-        label="View on Ravelry"
-        className="self-center"
-        onPress={() => openInBrowser(detail.ravelryUrl)}
-      />
+      <ViewOnRavelryButton url={detail.ravelryUrl} />
     </>
   );
 });

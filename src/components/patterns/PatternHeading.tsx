@@ -1,10 +1,10 @@
-import StarIcon from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/client';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
+import { RatingBadge } from '@/components/common/RatingBadge';
 import { formatPrice, joinFacts } from '@/domain/patternText';
 import { getYardageLimit } from '@/domain/stashFit';
 import { formatCount } from '@/domain/text';
@@ -25,11 +25,7 @@ export function PatternHeading({ pattern }: { pattern: Schemas['PatternSummary']
       </AppText>
       <View className="mt-2.5 flex-row flex-wrap gap-1.5">
         <Badge label={formatPrice(pattern)} />
-        {rating !== null && (
-          <View accessible role="img" aria-label={`Rated ${rating.toFixed(1)} of 5`}>
-            <Badge label={rating.toFixed(1)} icon={StarIcon} isIconFilled />
-          </View>
-        )}
+        <RatingBadge rating={rating} />
         {projectCount > 0 && <Badge label={formatCount(projectCount, 'project')} />}
         <StashBadge pattern={pattern} stashYards={getYardageLimit(limits, weight)} />
       </View>

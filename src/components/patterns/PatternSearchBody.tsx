@@ -6,8 +6,9 @@ import type { Schemas } from '@/api/client';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { DataDetail } from '@/components/data/DataDetail';
+import { QueryTooLong } from '@/components/filters/QueryTooLong';
 import { countSelectedValues } from '@/domain/filters';
-import { isQueryTooLong, MAX_QUERY_LENGTH } from '@/domain/search';
+import { isQueryTooLong } from '@/domain/search';
 import { useOpenPattern } from '@/hooks/patterns/useOpenPattern';
 import { useStashLimits } from '@/hooks/patterns/useStashLimits';
 import {
@@ -76,17 +77,7 @@ export const PatternSearchBody = memo(function PatternSearchBody({
     [openPattern, query],
   );
 
-  if (isQueryTooLong(query)) {
-    return (
-      <ScreenScrollView>
-        <EmptyState
-          icon={SearchXIcon}
-          title="That search is too long."
-          message={`Shorten it to ${MAX_QUERY_LENGTH} characters or fewer.`}
-        />
-      </ScreenScrollView>
-    );
-  }
+  if (isQueryTooLong(query)) return <QueryTooLong />;
 
   if (isStashOnly && Object.keys(stash.limits).length === 0) {
     return (

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import type { Schemas } from '@/api/client';
 import { usePattern } from '@/api/patterns';
 import type { QueryState } from '@/api/queryState';
+import { replaceQueryData } from '@/api/replaceQueryData';
 import { useRefreshStash } from '@/api/stash';
 
 interface DetailPhoto {
@@ -41,32 +42,16 @@ export function usePatternDetail(
   const navigation = useNavigation();
   const query = usePattern(patternId);
   const refreshStash = useRefreshStash();
-  const {
-    data: detail,
-    error,
-    isPaused,
-    isFetching,
-    isEnabled,
-    isPlaceholderData,
-    refetch,
-  } = query;
+  const detail = query.data;
   const summary = detail?.summary ?? rowSummary;
   const photos = useMemo(() => listPhotos(summary, detail), [summary, detail]);
 
   return {
     query,
-    summaryQuery: {
-      data: summary,
-      error,
-      isPaused,
-      isFetching,
-      isEnabled,
-      isPlaceholderData,
-      refetch,
-    },
+    summaryQuery: replaceQueryData(query, summary),
     photos,
     openPhoto: (initialIndex) =>
       navigation.navigate('PhotoViewer', { photos, initialIndex, hasRavelryIds: true }),
-    refreshPattern: () => Promise.all([refetch(), refreshStash()]),
+    refreshPattern: () => Promise.all([query.refetch(), refreshStash()]),
   };
 }

@@ -136,6 +136,8 @@ test('"See all" lists the candidates that the panel omits', async () => {
 });
 
 test.each([
+  [/^Brook Merino, In your stash/, 'StashDetail'],
+  ['Fellside DK, Suggested · 5 skeins of 123 yd', 'YarnDetail'],
   ['Projects', 'ProjectGallery'],
   ['Cast on', 'CastOn'],
 ])('the button %s opens %s', async (buttonName, expected) => {
