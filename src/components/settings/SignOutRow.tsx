@@ -29,7 +29,7 @@ export function SignOutRow(): ReactElement {
         onConfirm={signOut}
         onCancel={() => setIsDialogVisible(false)}
       >
-        <PendingPhotosNotice consequence="Uploading continues when you sign in again on this phone." />
+        <PendingPhotosNotice consequence="Sign in again on this phone to finish uploading." />
       </ConfirmDialog>
     </>
   );

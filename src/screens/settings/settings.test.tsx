@@ -230,6 +230,7 @@ function waitForSignInScreen() {
 describe('a Settings row', () => {
   it.each([
     ['Downloaded PDFs, None', 'Downloads'],
+    ['Back up or restore', 'Backup'],
     ['Blocked members', 'BlockedMembers'],
     ['Contact support', 'Support'],
     ['Terms of use', 'Terms'],
