@@ -79,7 +79,7 @@ test('replying', async ({ page, signIn, ravelry, captureScreen }) => {
   await captureScreen('reply-too-long');
 });
 
-test('reporting and blocking', async ({ page, signIn, captureScreen }) => {
+test('reporting, blocking and support', async ({ page, signIn, captureScreen }) => {
   await signIn('wren');
   await openSockBoard(page);
   await openTopic(page, SOCK_ALONG);
@@ -94,6 +94,25 @@ test('reporting and blocking', async ({ page, signIn, captureScreen }) => {
   await getPostMenu(page, 43).click();
   await getButton(page, 'Block heelturner').click();
   await captureScreen('topic-blocked');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Blocked members/).click();
+  await captureScreen('blocked-members');
+  await getButton(page, 'Unblock heelturner').click();
+  await captureScreen('blocked-members-empty');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Contact support').click();
+  await page.getByLabel('Your email (optional)').fill('wren@');
+  await getButton(page, 'Send message').click();
+  await captureScreen('support-invalid');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Could the counter track two sleeves?');
+  await page.getByLabel('Your email (optional)').fill('wren@example.com');
+  await captureScreen('support');
+  await getButton(page, 'Send message').click();
+  await expect(page.getByText('Message sent')).toBeVisible();
+  await captureScreen('support-sent');
 });
 
 test('board failures', async ({ page, signIn, ravelry, setOffline, captureScreen }) => {

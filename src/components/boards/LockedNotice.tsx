@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { useServices } from '@/services';
+import { useShareText } from '@/hooks/common/useShareText';
 import { useReplyDraft } from '@/storage/replyDraftStore';
 
 /** Replaces the reply box. A draft that was written before the lock stays reachable. */
 export function LockedNotice({ topicId }: { topicId: number }): ReactElement {
-  const { sharing, crashReporter } = useServices();
+  const shareText = useShareText();
   const { text } = useReplyDraft(topicId);
   return (
     <View className="items-center gap-1 pt-3">
@@ -25,7 +25,7 @@ export function LockedNotice({ topicId }: { topicId: number }): ReactElement {
           label="Copy or share your draft"
           variant="secondary"
           size="small"
-          onPress={() => void sharing.shareText(text).catch(crashReporter.reportError)}
+          onPress={() => shareText(text)}
         />
       )}
     </View>

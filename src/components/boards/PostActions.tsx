@@ -10,7 +10,7 @@ import { type MenuOption, OptionMenu } from '@/components/common/OptionMenu';
 import { showToast } from '@/components/common/showToast';
 import { appendQuote } from '@/domain/boards/formatting';
 import { getAuthorName, getPostUrl, type Post, type Topic } from '@/domain/boards/topics';
-import { useServices } from '@/services';
+import { useShareText } from '@/hooks/common/useShareText';
 import { blockMember, unblockMember, useIsBlocked } from '@/storage/blockedMemberStore';
 import { updateReplyDraft } from '@/storage/replyDraftStore';
 
@@ -58,7 +58,7 @@ function blockWithUndo(username: string): void {
 /** A post's menu, and the report dialog that it opens. */
 export function PostActions({ topic, post, onClose }: PostActionsProps): ReactElement {
   const { userId } = useAccount();
-  const { sharing, crashReporter } = useServices();
+  const shareText = useShareText();
   const options = usePostOptions(topic, post);
   const [reportedPost, setReportedPost] = useState<Post | null>(null);
 
@@ -72,7 +72,7 @@ export function PostActions({ topic, post, onClose }: PostActionsProps): ReactEl
           text: action === 'quote' ? appendQuote(text, body) : text,
         }));
       case 'share':
-        return void sharing.shareText(getPostUrl(topic, number)).catch(crashReporter.reportError);
+        return shareText(getPostUrl(topic, number));
       case 'report':
         return setReportedPost(target);
       case 'block':

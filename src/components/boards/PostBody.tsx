@@ -17,6 +17,7 @@ export function PostBody({ source, topicUrl }: PostBodyProps): ReactElement {
     <MarkdownView
       source={source}
       imageBaseUrl={topicUrl}
+      hasFixedImageHeight
       onLinkPress={openLink}
       onImagePress={(url) =>
         navigation.navigate('PhotoViewer', { photos: [{ url }], initialIndex: 0 })

@@ -103,6 +103,7 @@ export function ReplyBox({ topic, inputRef, onSent }: ReplyBoxProps): ReactEleme
           isLoading={form.isSending}
           disabled={!form.canSend}
           onPress={form.send}
+          className="min-w-[92px] px-3"
         />
       </View>
       {form.lengthError && (

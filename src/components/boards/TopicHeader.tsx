@@ -11,7 +11,7 @@ import { StackHeader } from '@/components/common/StackHeader';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import type { Topic } from '@/domain/boards/topics';
 import { formatCount } from '@/domain/text';
-import { useServices } from '@/services';
+import { useShareText } from '@/hooks/common/useShareText';
 
 type JumpTarget = 'first' | 'unread' | 'latest';
 
@@ -28,7 +28,7 @@ interface TopicHeaderProps {
 }
 
 export function TopicHeader({ topic, firstUnreadNumber, onJump }: TopicHeaderProps): ReactElement {
-  const { sharing, crashReporter } = useServices();
+  const shareText = useShareText();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const hasUnread = firstUnreadNumber !== null && firstUnreadNumber <= topic.postCount;
   const postNumbers = { first: 1, unread: firstUnreadNumber ?? 1, latest: topic.postCount };
@@ -49,7 +49,7 @@ export function TopicHeader({ topic, firstUnreadNumber, onJump }: TopicHeaderPro
             <IconButton
               icon={Share2Icon}
               label="Share topic"
-              onPress={() => void sharing.shareText(topic.webUrl).catch(crashReporter.reportError)}
+              onPress={() => shareText(topic.webUrl)}
             />
           </>
         }

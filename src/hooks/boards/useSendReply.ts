@@ -31,7 +31,7 @@ export interface ReplySender {
 
 /** True if the draft was edited after an unconfirmed send that turns out to have been posted. */
 function isEarlierVersion(post: Post, { body, attempt }: ReplyRequest): boolean {
-  return isSameText(post.body, attempt.text) && !isSameText(body.body, attempt.text);
+  return !isSameText(body.body, attempt.text) && !isSameText(body.body, post.body);
 }
 
 /** Posts a topic's draft once: every send of it uses the idempotency key stored in the draft. */

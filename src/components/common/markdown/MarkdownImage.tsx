@@ -12,34 +12,42 @@ const INITIAL_SIZE = { width: 640, height: 480 };
 /** Taller images are letterboxed, so that one cannot fill several screens. */
 const MIN_ASPECT_RATIO = 0.5;
 
-/** Sizes by URL, so that a recycled list cell does not change height a second time. */
-const loadedSizes = new Map<string, typeof INITIAL_SIZE>();
+const FIXED_ASPECT_RATIO = 3 / 2;
+
+/** A narrower image, such as a badge, is not enlarged to fill the fixed frame. */
+const MIN_CROPPED_WIDTH = 320;
 
 interface MarkdownImageProps {
   image: ImageBlock;
+  hasFixedHeight?: boolean;
   onPress?: () => void;
 }
 
-/** Shows an image at its own aspect ratio, never wider than its pixel width. */
-export function MarkdownImage({ image, onPress }: MarkdownImageProps): ReactElement {
-  const [size, setSize] = useState(loadedSizes.get(image.url) ?? INITIAL_SIZE);
+/** Without `hasFixedHeight`, shows an image at its own aspect ratio and at most its pixel width. */
+export function MarkdownImage({
+  image,
+  hasFixedHeight,
+  onPress,
+}: MarkdownImageProps): ReactElement {
+  const [size, setSize] = useState(INITIAL_SIZE);
   const label = image.description || 'Image';
+  // A press on a linked image opens the link, so there is no other way to see all of it.
+  const fixedFit = image.linkUrl || size.width < MIN_CROPPED_WIDTH ? 'scale-down' : 'cover';
+  const naturalStyle = {
+    maxWidth: size.width,
+    aspectRatio: Math.max(MIN_ASPECT_RATIO, size.width / size.height),
+  };
   const photo = (
     <Photo
       uri={image.url}
       label={onPress ? undefined : label}
       placeholderIcon={ImageOffIcon}
-      contentFit="contain"
+      contentFit={hasFixedHeight ? fixedFit : 'contain'}
       onLoad={({ source: { width, height } }) => {
-        if (width <= 0 || height <= 0) return;
-        loadedSizes.set(image.url, { width, height });
-        setSize({ width, height });
+        if (width > 0 && height > 0) setSize({ width, height });
       }}
       className={mergeClassNames('w-full', size !== INITIAL_SIZE && 'bg-transparent')}
-      style={{
-        maxWidth: size.width,
-        aspectRatio: Math.max(MIN_ASPECT_RATIO, size.width / size.height),
-      }}
+      style={hasFixedHeight ? { aspectRatio: FIXED_ASPECT_RATIO } : naturalStyle}
     />
   );
   if (!onPress) return photo;

@@ -13,13 +13,18 @@ interface MarkdownHandlers {
   onImagePress?: (url: string) => void;
 }
 
-interface MarkdownViewProps extends MarkdownHandlers {
+interface MarkdownOptions extends MarkdownHandlers {
+  /** Crops images to one frame, so that a list does not shift when they load. */
+  hasFixedImageHeight?: boolean;
+}
+
+interface MarkdownViewProps extends MarkdownOptions {
   source: string;
   /** The page that relative image paths belong to. The default is Ravelry's website. */
   imageBaseUrl?: string;
 }
 
-interface BlockOptions extends MarkdownHandlers {
+interface BlockOptions extends MarkdownOptions {
   isQuoted?: boolean;
 }
 
@@ -53,6 +58,7 @@ function renderBlock(block: Block, options: BlockOptions): ReactElement {
         <MarkdownImage
           key={block.url}
           image={block}
+          hasFixedHeight={options.hasFixedImageHeight}
           onPress={getImagePressHandler(block, options)}
         />
       );
@@ -106,8 +112,8 @@ function renderBlocks(blocks: Block[], options: BlockOptions): ReactElement[] {
 export function MarkdownView({
   source,
   imageBaseUrl,
-  ...handlers
+  ...options
 }: MarkdownViewProps): ReactElement {
   const blocks = useMemo(() => parseMarkdown(source, imageBaseUrl), [source, imageBaseUrl]);
-  return <View className="gap-2.5">{renderBlocks(blocks, handlers)}</View>;
+  return <View className="gap-2.5">{renderBlocks(blocks, options)}</View>;
 }

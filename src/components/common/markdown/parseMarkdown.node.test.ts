@@ -120,6 +120,11 @@ describe('blocks', () => {
     expect(parseMarkdown(source)).toEqual(expected);
   });
 
+  test('a site-relative image is resolved against imageBaseUrl', () => {
+    const [actual] = parseMarkdown('![](/images/1.jpg)', 'https://ravelry.test/discuss/socks/1');
+    expect(actual.url).toBe('https://ravelry.test/images/1.jpg');
+  });
+
   test('an image within text splits the paragraph', () => {
     const actual = parseMarkdown('Before ![](/1.jpg) after').map((block) => block.type);
     expect(actual).toEqual(['paragraph', 'image', 'paragraph']);
