@@ -81,7 +81,7 @@ export const PRIVACY_STATEMENT: LegalText = {
       title: 'Kept on our server',
       paragraphs: [
         'Photos you upload, until you delete the photo or your data. Anyone who has a photo’s link can open it. A failed upload is deleted after 30 days.',
-        'A copy of each reply, project or queue entry you create, for 30 days, so that a retry never creates it twice.',
+        'A copy of each reply or queue entry you create, and the number of each new project, for 30 days, so that a retry never creates it twice.',
         'Reports and support messages, with your username and any email address you give, for 90 days. They’re also emailed to our team.',
         'Your Ravelry sign-in, encrypted, for 10 minutes after it’s renewed, and while an upload or a refresh runs in the background.',
         'Unread counts and the names of last posters on your boards, for up to a day.',

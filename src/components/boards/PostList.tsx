@@ -6,12 +6,12 @@ import { useAccount } from '@/api/accountScope';
 import { AppText } from '@/components/common/AppText';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { NextPageFooter } from '@/components/data/NextPageFooter';
-import type { Post, Topic } from '@/domain/boards/topics';
+import { getPostPage, type Post, type Topic } from '@/domain/boards/topics';
 import type { TopicReader } from '@/hooks/boards/useTopicReader';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { CARD_GAP, PAGE_MARGIN } from '@/styles/layout';
 
-import { EarlierPostsHeader } from './EarlierPostsHeader';
+import { PageDivider } from './PageDivider';
 import { PostCard } from './PostCard';
 
 /** A post counts as seen once it is fully visible or covers this much of the list. */
@@ -30,9 +30,7 @@ function getPostKey(post: Post): string {
   return String(post.number);
 }
 
-/** Returns undefined for the opening post, so that the list starts at its header. */
-function findInitialIndex(posts: Post[], postNumber: number): number | undefined {
-  if (postNumber === 1) return undefined;
+function findInitialIndex(posts: Post[], postNumber: number): number {
   const index = posts.findIndex((post) => post.number >= postNumber);
   return index < 0 ? posts.length - 1 : index;
 }
@@ -50,7 +48,9 @@ export function PostList({ topic, posts, reader, onMenuPress, ref }: PostListPro
     if (first && last) reader.handleVisiblePosts(first.number, last.number);
   }
 
-  function renderPost({ item: post }: { item: Post }): ReactElement {
+  function renderPost({ item: post, index }: { item: Post; index: number }): ReactElement {
+    const page = getPostPage(post.number);
+    const startsPage = page > getPostPage(posts[index - 1]?.number ?? 1);
     const startsUnreadPosts = post.number === reader.firstUnreadNumber && post.author !== username;
     return (
       <View style={{ paddingTop: CARD_GAP, gap: CARD_GAP }}>
@@ -58,6 +58,13 @@ export function PostList({ topic, posts, reader, onMenuPress, ref }: PostListPro
           <AppText role="heading" variant="figure" className="px-1">
             {topic.title}
           </AppText>
+        )}
+        {startsPage && (
+          <PageDivider
+            page={page}
+            pageCount={getPostPage(topic.postCount)}
+            earlierPage={index === 0 ? earlierPage : undefined}
+          />
         )}
         {startsUnreadPosts && <SectionTitle title="New posts" isAccented className="pt-0" />}
         <PostCard
@@ -82,7 +89,6 @@ export function PostList({ topic, posts, reader, onMenuPress, ref }: PostListPro
       onViewableItemsChanged={handleViewableItems}
       onEndReached={laterPage.status === 'available' ? laterPage.loadPage : undefined}
       onEndReachedThreshold={2}
-      ListHeaderComponent={<EarlierPostsHeader page={earlierPage} />}
       ListFooterComponent={
         <View style={{ paddingBottom: CARD_GAP }}>
           <NextPageFooter nextPage={laterPage} />
