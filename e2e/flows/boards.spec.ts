@@ -60,6 +60,22 @@ test('a reply that Ravelry committed without answering appears once', async ({ p
   expect(await ravelry.countCalls(REPLY_ROUTE)).toBe(1);
 });
 
+test('allowing posting after a refusal keeps the draft, which then sends', async ({
+  page,
+  ravelry,
+  answerConsent,
+}) => {
+  await openTopic(page, SOCK_ALONG);
+  await ravelry.injectFault({ route: REPLY_ROUTE, count: 1, status: 403 });
+  await sendReply(page, 'Thanks!');
+
+  await answerConsent(getButton(page, 'Allow posting'), 'Approve as wren');
+  await expect(getButton(page, 'Allow posting')).toBeHidden();
+  await getButton(page, 'Send').click();
+
+  await expect(getPostMenu(page, 44)).toBeInViewport();
+});
+
 test('a topic of 5,000 posts opens at the first unread post and jumps to both ends', async ({
   page,
 }) => {

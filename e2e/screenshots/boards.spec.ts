@@ -120,6 +120,7 @@ test('board failures', async ({ page, signIn, ravelry, setOffline, captureScreen
   await openSockBoard(page);
   await expect(page.getByText(/heelturner/)).toBeVisible();
   await openTopic(page, LONG_TOPIC);
+  await captureScreen('topic-first-unread');
   await ravelry.injectFault({ route: POSTS_ROUTE, status: 503 });
   await scrollUntilVisible(page, page.getByText('Couldn’t load earlier posts.'), -1_200);
   await captureScreen('topic-earlier-failed');
