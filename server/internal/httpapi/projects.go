@@ -142,6 +142,3 @@ func (h *ProjectsHandler) toAPIProject(viewer auth.Member, project projects.Proj
 		WebURL:         h.Projects.GetWebURL(project),
 	}
 }
-
-// fromOptional returns the zero value for an absent parameter or field.
-func fromOptional[T any](pointer *T) T { return nullable.GetValue(pointer) }

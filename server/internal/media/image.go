@@ -10,6 +10,7 @@ import (
 	"image/color"
 	"io"
 	"os"
+	"runtime"
 
 	"github.com/disintegration/imaging"
 	"golang.org/x/sync/semaphore"
@@ -25,7 +26,7 @@ const (
 const (
 	jpegQuality = 88
 	// decodePixelBudget is the number of source pixels that may be in memory at once: four
-	// 2048 px images from the app, or one larger image. A pixel costs about 9 bytes at the peak.
+	// 2048 px images from the app, or one larger image. A pixel costs 9 to 22 bytes at the peak.
 	decodePixelBudget = 4 * MaxEdgePixels * MaxEdgePixels
 	// minDecodeWeight limits the number of small images that are decoded at once.
 	minDecodeWeight = decodePixelBudget / 16
@@ -78,6 +79,10 @@ func (p *Processor) Process(ctx context.Context, upload io.Reader) ([]byte, erro
 		return nil, fmt.Errorf("wait for decode budget: %w", err)
 	}
 	defer p.decodeBudget.Release(weight)
+	if weight > decodePixelBudget/2 {
+		// Without a collection, this image's buffers would still be resident during the next decode.
+		defer runtime.GC()
+	}
 	return convertImage(io.NewSectionReader(file, 0, byteCount))
 }
 
