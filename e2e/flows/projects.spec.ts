@@ -37,7 +37,11 @@ test('acceptance 7: a cast-on with a linked pattern is listed as in progress', a
   await page.getByRole('textbox', { name: 'Name' }).fill('Winter socks');
   await getButton(page, /^Pattern, Link a pattern/).click();
   await page.getByRole('searchbox', { name: 'Search for a pattern' }).fill('harbor socks');
-  await page.getByRole('dialog').getByRole('button', { name: /^Harbor Socks/ }).first().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Harbor Socks/ })
+    .first()
+    .click();
   await getButton(page, 'Save').dblclick();
   await expect(getButton(page, 'Add photo')).toBeVisible();
   await getButton(page, 'Back').click();
@@ -149,4 +153,58 @@ test('a photo that another device adds appears without a refresh', async ({
   });
 
   await expect(getButton(page, 'Photo 2')).toBeVisible();
+});
+
+for (const [timezoneId, localTime] of [
+  ['America/Los_Angeles', '2026-03-14T23:30:00-07:00'],
+  ['Pacific/Auckland', '2026-03-14T00:30:00+13:00'],
+]) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('a cast-on near midnight starts on the local day', async ({ page, ravelry, signIn }) => {
+      await page.clock.setSystemTime(localTime);
+      await signIn('newbie');
+      await openProjectsTab(page);
+      await getButton(page, 'Cast on').click();
+      await page.getByRole('textbox', { name: 'Name' }).fill('Night owl');
+
+      await getButton(page, 'Save').click();
+
+      await expect(getButton(page, 'Add photo')).toBeVisible();
+      await expect(page.getByText('Mar 14', { exact: true })).toBeVisible();
+      const [call] = await ravelry.listCalls('POST /projects/{username}/create.json');
+      expect(JSON.parse(call.body).started).toBe('2026-03-14');
+    });
+  });
+}
+
+test.describe('touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a pinch zooms the crop to a part of the photo', async ({ page, context, signIn }) => {
+    await signIn('wren');
+    await openProject(page, 'Winter socks');
+    await takePhoto(page);
+    const devTools = await context.newCDPSession(page);
+    const getTouchPoints = (distance: number) =>
+      [-1, 1].map((side, id) => ({ id, x: 195 + (side * distance) / 2, y: 380 }));
+
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: getTouchPoints(60),
+    });
+    for (let distance = 70; distance <= 240; distance += 10) {
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: getTouchPoints(distance),
+      });
+    }
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await getButton(page, 'Upload photo').click();
+
+    const { width, height } = await measureUploadedPhoto(page);
+    expect(height).toBeLessThan(1600);
+    expect(width / height).toBeCloseTo(2400 / 3200, 1);
+  });
 });

@@ -34,7 +34,7 @@ export const GalleryCard = memo(function GalleryCard({
       />
       <View className={isCompact ? 'px-2.5 py-1.5' : 'px-3 py-2.5'}>
         {!isCompact && (
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {name}
           </AppText>
         )}

@@ -30,7 +30,7 @@ export function ProjectStrip({ patternId }: { patternId: number }): ReactElement
   return (
     <View className="gap-2">
       <SectionTitle
-        title="Made by others"
+        title="Made by members"
         action={
           <Button
             label="See all"

@@ -83,7 +83,8 @@ export function useProjectForm({
     Object.entries(values).forEach(([name, value]) =>
       form.setValue(name as keyof ProjectFormValues, value),
     );
-    if (form.formState.isSubmitted) void form.trigger();
+    // A date has no input to focus on Save, so its error appears as soon as it is chosen.
+    void form.trigger(form.formState.isSubmitted ? undefined : 'completedAt');
   }
 
   function showSaveError(error: Error, save: () => void): void {
