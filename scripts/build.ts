@@ -4,21 +4,15 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { findDevelopmentContent } from './bundleCheck';
+import { findHermesBundle, PLATFORMS } from './bundles';
 import { runScript } from './command';
 import { runExpoExport } from './expo';
-import { listFiles } from './files';
-import { resolveFromRoot, ROOT_DIRECTORY } from './paths';
-
-const PLATFORMS = ['ios', 'android'];
+import { ROOT_DIRECTORY } from './paths';
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 function checkBundle(platform: string): void {
-  const bundlePath = listFiles(resolveFromRoot(`dist/_expo/static/js/${platform}`)).find(
-    (filePath) => filePath.endsWith('.hbc'),
-  );
-  if (!bundlePath) throw new Error(`dist/ has no Hermes bundle for ${platform}.`);
-
+  const bundlePath = findHermesBundle(platform);
   const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
   if (!sources.includes('/src/App.tsx')) {
     throw new Error(`The ${platform} source map lacks /src/App.tsx, so it cannot be checked.`);

@@ -41,7 +41,7 @@ function createConnectionError(service: string, variableName: string, cause: unk
   );
 }
 
-async function executeSql(databaseUrl: string, sql: string): Promise<void> {
+export async function executeSql(databaseUrl: string, sql: string): Promise<void> {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

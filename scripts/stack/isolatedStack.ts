@@ -22,6 +22,9 @@ export interface IsolatedStack {
   /** The address of `apiProxy`. */
   apiUrl: string;
   apiProxy: TcpProxy;
+  /** The server's own address, which bypasses `apiProxy`. */
+  serverUrl: string;
+  serverProcessId: number;
   ravelryUrl: string;
   previewOrigin: string;
   databaseUrl: string;
@@ -81,6 +84,8 @@ export async function startIsolatedStack(
   return {
     apiUrl,
     apiProxy,
+    serverUrl: `http://${LOOPBACK_HOST}:${ports.server}`,
+    serverProcessId: processes.getProcessId('server'),
     ravelryUrl: getFakeRavelryUrl(options),
     previewOrigin: previewServer.origin,
     databaseUrl,

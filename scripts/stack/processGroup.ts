@@ -23,6 +23,7 @@ export type OutputListener = (line: string) => void;
 /** Long-running child processes that stop together. */
 export class ProcessGroup {
   private readonly children = new Map<ChildProcess, Promise<string>>();
+  private readonly processIds = new Map<string, number | undefined>();
 
   /** `onOutput` receives each output line, prefixed with the name of its process. */
   constructor(private readonly onOutput: OutputListener) {}
@@ -50,6 +51,7 @@ export class ProcessGroup {
       child.on('close', (code, signal) => resolve(`${name} exited with ${signal ?? code}.`));
     }).then((message) => (exitMessage = message));
     this.children.set(child, exit);
+    this.processIds.set(name, child.pid);
 
     const deadline = Date.now() + READY_TIMEOUT_MS;
     while (!(await isReady())) {
@@ -59,6 +61,12 @@ export class ProcessGroup {
       }
       await delay(READY_POLL_INTERVAL_MS);
     }
+  }
+
+  getProcessId(name: string): number {
+    const processId = this.processIds.get(name);
+    if (processId === undefined) throw new Error(`No process named "${name}" has started.`);
+    return processId;
   }
 
   /** Resolves with a description of the first process to exit. */

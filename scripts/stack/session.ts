@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import createClient from 'openapi-fetch';
+import createClient, { type Client } from 'openapi-fetch';
 
 import type { components, paths } from '@/api/schema.gen';
 
@@ -15,16 +15,20 @@ async function getRedirectUrl(url: string | URL, init?: RequestInit): Promise<UR
   return new URL(location);
 }
 
-/** Completes the OAuth flow for the test login `username` over HTTP, without a browser. */
-export async function createSession(stack: IsolatedStack, username: string): Promise<Session> {
-  const api = createClient<paths>({ baseUrl: stack.apiUrl });
+/** Starts a consent at `startPath`, approves it as `username` and returns the callback's body. */
+export async function approveConsent(
+  stack: IsolatedStack,
+  api: Client<paths>,
+  startPath: '/auth/start' | '/auth/library/start',
+  username: string,
+): Promise<{ code: string; state: string; codeVerifier: string }> {
   const codeVerifier = randomBytes(32).toString('base64url');
   const codeChallenge = createHash('sha256').update(codeVerifier).digest('base64url');
 
-  const start = await api.POST('/auth/start', {
+  const start = await api.POST(startPath, {
     body: { returnUri: `${stack.previewOrigin}/auth`, codeChallenge },
   });
-  if (!start.data) throw new Error(`/auth/start failed: ${JSON.stringify(start.error)}`);
+  if (!start.data) throw new Error(`${startPath} failed: ${JSON.stringify(start.error)}`);
 
   const serverRedirectUrl = await getRedirectUrl(start.data.authorizationUrl, {
     method: 'POST',
@@ -33,10 +37,14 @@ export async function createSession(stack: IsolatedStack, username: string): Pro
   const returnUrl = await getRedirectUrl(serverRedirectUrl);
   const code = returnUrl.searchParams.get('code');
   if (!code) throw new Error(`Consent for "${username}" returned no code: ${returnUrl.search}`);
+  return { code, state: start.data.state, codeVerifier };
+}
 
-  const callback = await api.POST('/auth/callback', {
-    body: { code, state: start.data.state, codeVerifier },
-  });
+/** Completes the OAuth flow for the test login `username` over HTTP, without a browser. */
+export async function createSession(stack: IsolatedStack, username: string): Promise<Session> {
+  const api = createClient<paths>({ baseUrl: stack.apiUrl });
+  const body = await approveConsent(stack, api, '/auth/start', username);
+  const callback = await api.POST('/auth/callback', { body });
   if (!callback.data) throw new Error(`/auth/callback failed: ${JSON.stringify(callback.error)}`);
   return callback.data;
 }

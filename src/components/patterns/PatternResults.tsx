@@ -6,6 +6,7 @@ import { type PatternSearch, usePatternSearch, usePrefetchPattern } from '@/api/
 import { useRefreshStash } from '@/api/stash';
 import { AppText } from '@/components/common/AppText';
 import { DataList } from '@/components/data/DataList';
+import { DETAIL_PREFETCH_VIEW_TIME_MS, NEXT_PAGE_DISTANCE_IN_SCREENS } from '@/constants/prefetch';
 import { joinFacts } from '@/domain/patternText';
 import { getYardageLimit, type YardageLimits } from '@/domain/stashFit';
 import { formatCount } from '@/domain/text';
@@ -17,10 +18,11 @@ import { PatternItem } from './PatternItem';
 
 type PatternSummary = Schemas['PatternSummary'];
 
-/** About one page of rows, so the next page loads while the current one is read. */
-const NEXT_PAGE_DISTANCE_IN_SCREENS = 4;
 const MIN_GRID_COLUMN_WIDTH = 180;
-const VIEWABILITY_CONFIG = { minimumViewTime: 300, itemVisiblePercentThreshold: 25 };
+const VIEWABILITY_CONFIG = {
+  minimumViewTime: DETAIL_PREFETCH_VIEW_TIME_MS,
+  itemVisiblePercentThreshold: 25,
+};
 
 interface PatternResultsProps {
   search: PatternSearch;
