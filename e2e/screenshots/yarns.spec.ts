@@ -87,7 +87,10 @@ test('yarn search and detail', async ({ page, signIn, captureScreen }) => {
   await page.getByRole('checkbox', { name: 'DK' }).click();
   await captureScreen('yarn-filters');
   await page.getByRole('button', { name: 'More: Company' }).click();
-  await page.getByRole('dialog').getByRole('checkbox', { name: /^Cairn/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('checkbox', { name: /^Cairn/ })
+    .click();
   await captureScreen('yarn-filters-company');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Show results' }).click();

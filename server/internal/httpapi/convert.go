@@ -8,4 +8,3 @@ func toOptional[T comparable](value T) *T {
 	}
 	return &value
 }
-

@@ -1,9 +1,9 @@
-import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import VolleyballIcon from 'lucide-react-native/icons/volleyball';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 
-import { useAllocationCheck, useRefreshStash } from '@/api/stash';
+import { useRefreshStash } from '@/api/stash';
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
 import { DataList } from '@/components/data/DataList';
@@ -14,13 +14,10 @@ import { getStashTotals } from '@/domain/stashList';
 import { formatCount } from '@/domain/text';
 import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 import type { StashListState } from '@/hooks/yarns/useStashList';
+import { useVisibleAllocationCheck } from '@/hooks/yarns/useVisibleAllocationCheck';
 import { updateYarnsTab } from '@/storage/yarnsTabStore';
 
 import { StashRow } from './StashRow';
-
-/** Each check costs one Ravelry call per entry, so rows that scroll past are not checked. */
-const VIEWABILITY_CONFIG = { minimumViewTime: 500, itemVisiblePercentThreshold: 25 };
-const ALLOCATION_MAX_AGE_MS = 6 * 60 * 60_000;
 
 function getItemId(item: StashItem): number {
   return item.id;
@@ -57,20 +54,11 @@ function StashSummary({ items, query }: Pick<StashListState, 'items' | 'query'>)
 export function StashList({ query, items, viewKey, clearFilters }: StashListState): ReactElement {
   const refreshStash = useRefreshStash();
   const listRef = useRef<FlashListRef<StashItem>>(null);
-  const [visibleIds, setVisibleIds] = useState<number[]>([]);
-  useAllocationCheck(visibleIds, ALLOCATION_MAX_AGE_MS);
+  const trackViewableRows = useVisibleAllocationCheck(items);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [viewKey]);
-
-  const recordVisibleIds = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<StashItem>[] }) => {
-      // FlashList reports by index after a delay, so an item can be gone from a filtered list.
-      setVisibleIds(viewableItems.flatMap(({ item }) => item?.id ?? []));
-    },
-    [],
-  );
 
   const emptyState = query.data?.items.length ? (
     <EmptyState
@@ -98,8 +86,10 @@ export function StashList({ query, items, viewKey, clearFilters }: StashListStat
       emptyState={emptyState}
       header={items.length > 0 && <StashSummary items={items} query={query} />}
       onRefresh={refreshStash}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={recordVisibleIds}
+      onViewableItemsChanged={trackViewableRows}
+      // On its first interaction, FlashList 2.0 measures the previously visible indices, and throws
+      // if a filter has just removed them. Recording it now keeps a later scroll from doing so.
+      onLoad={() => listRef.current?.recordInteraction()}
     />
   );
 }
