@@ -58,12 +58,12 @@ export function LibraryList(): ReactElement {
   return (
     <>
       {hasVolumes && (
-        // The negative margin covers the header's border, so that the controls continue the header.
-        <View className="-mt-px gap-1.5 border-b border-border bg-surface px-4 pb-2">
+        <View className="gap-1 px-4 pt-3">
           <SearchField
             label="Search your library"
             value={searchText}
             onChangeText={setSearchText}
+            className="bg-surface"
           />
           <ChipRow>
             {FILTER_OPTIONS.map(({ value, label }) => (

@@ -15,7 +15,7 @@ import { GUIDE_HEIGHT, RowGuide } from './RowGuide';
 
 /** About one line of text or one chart row, in viewer widths. */
 const GUIDE_STEP = 0.025;
-const TOOLBAR_HEIGHT = 58;
+export const TOOLBAR_HEIGHT = 58;
 
 interface PdfToolsProps {
   position: ReadingPosition;

@@ -13,7 +13,7 @@ import { useOpenLink } from '@/hooks/links/useOpenLink';
 import { useServices } from '@/services';
 import type { PdfViewHandle } from '@/services/pdfView';
 
-import { PdfTools } from './PdfTools';
+import { PdfTools, TOOLBAR_HEIGHT } from './PdfTools';
 import { UnreadablePdfState } from './UnreadablePdfState';
 
 interface PdfViewerProps {
@@ -54,7 +54,11 @@ export function PdfViewer({ pdf, projectId, onShowFiles }: PdfViewerProps): Reac
           }
         />
       }
-      footer={projectId !== undefined && <CounterBar projectId={projectId} />}
+      footer={
+        projectId !== undefined && (
+          <CounterBar projectId={projectId} reminderOffset={TOOLBAR_HEIGHT + 8} />
+        )
+      }
     >
       {viewer.hasFailed ? (
         <UnreadablePdfState pdf={pdf} />

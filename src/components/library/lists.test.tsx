@@ -1,0 +1,164 @@
+import { failWith, NO_RESPONSE, renderApp, type Handlers } from '../../../test/app';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '@/navigation/navigationRef';
+import { recordPdf } from '@/storage/pdfStore';
+
+import {
+  createPatternDetail,
+  createPatternSummary,
+  createStashEntry,
+} from '../../../test/fixtures/catalog';
+import {
+  createPdfListing,
+  createQueueEntry,
+  createSavedPdf,
+  createVolume,
+} from '../../../test/fixtures/library';
+
+const MOVE_ROUTE = 'PUT /queue/{entryId}/position';
+const REMOVE_ROUTE = 'DELETE /queue/{entryId}';
+
+const SCARF = createQueueEntry();
+const BLANKET = createQueueEntry({
+  id: 2,
+  name: 'Blanket',
+  pattern: createPatternSummary({ id: 2, name: 'Blanket', craft: 'Crochet', minYards: 900 }),
+});
+
+const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
+
+async function openSegment(name: string, api: Handlers = {}) {
+  const app = await renderApp({
+    route: ['Tabs', { screen: 'Projects' }],
+    api: {
+      'GET /queue': { items: [SCARF, BLANKET] },
+      'GET /stash': { items: [createStashEntry({ totalYards: 600 })] },
+      'GET /library': {
+        items: [createVolume(), createVolume({ id: 2, title: 'Mützen', patternId: null })],
+      },
+      ...api,
+    },
+    prepare: async ({ files }) => {
+      await files.writeText(createSavedPdf().path, '%PDF-');
+      recordPdf(1, createSavedPdf());
+    },
+  });
+  await app.user.press(await screen.findByRole('tab', { name }));
+  return app;
+}
+
+describe('the queue', () => {
+  test('shows the yardage and stash fit of each entry', async () => {
+    await openSegment('Queue');
+
+    expect(await screen.findByText('In your stash')).toBeOnTheScreen();
+    expect(screen.getByText('DK · 900 yd')).toBeOnTheScreen();
+    expect(screen.getByText('300 yd short')).toBeOnTheScreen();
+  });
+
+  test('shows a move before the server confirms it', async () => {
+    const app = await openSegment('Queue', { [MOVE_ROUTE]: NO_RESPONSE });
+
+    await app.user.press(await findButton('Move or remove Blanket'));
+    await app.user.press(await findButton('Move to top'));
+
+    expect(await findButton(/^1\. Blanket/)).toBeOnTheScreen();
+    expect(app.api.getCalls(MOVE_ROUTE)).toMatchObject([
+      { pathParams: { entryId: '2' }, body: { position: 1 } },
+    ]);
+  });
+
+  test('undoes a refused move', async () => {
+    const app = await openSegment('Queue', { [MOVE_ROUTE]: failWith(403, 'forbidden') });
+    await app.user.press(await findButton('Move or remove Blanket'));
+    app.api.on('GET /queue', NO_RESPONSE);
+
+    await app.user.press(await findButton('Move up'));
+
+    await screen.findByText(/doesn’t have access/);
+    expect(await findButton(/^2\. Blanket/)).toBeOnTheScreen();
+  });
+
+  test('removes an entry after a confirmation', async () => {
+    const app = await openSegment('Queue', { [REMOVE_ROUTE]: NO_RESPONSE });
+
+    await app.user.press(await findButton('Move or remove Blanket'));
+    await app.user.press(await findButton('Remove from queue'));
+    await app.user.press(await findButton('Remove'));
+
+    expect(await screen.findByText('1 planned project')).toBeOnTheScreen();
+    expect(app.api.getCalls(REMOVE_ROUTE)).toMatchObject([{ pathParams: { entryId: '2' } }]);
+  });
+
+  test('casts on with the entry and its pattern', async () => {
+    const app = await openSegment('Queue');
+    const expected = { queueEntryId: 2, patternId: 2, patternName: 'Blanket', craft: 'crochet' };
+
+    await app.user.press(await findButton('Cast on Blanket'));
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'CastOn', params: expected });
+  });
+
+  test('Pattern detail adds its pattern', async () => {
+    const app = await renderApp({
+      route: ['PatternDetail', { patternId: 1 }],
+      api: { 'GET /patterns/{patternId}': createPatternDetail(), 'GET /queue': { items: [] } },
+    });
+    app.api.on('POST /queue', () => {
+      app.api.on('GET /queue', { items: [SCARF] });
+      return SCARF;
+    });
+
+    await app.user.press(await findButton('Add to queue'));
+
+    expect(await findButton('Remove from queue')).toBeOnTheScreen();
+    expect(app.api.getCalls('POST /queue')).toMatchObject([{ body: { patternId: 1 } }]);
+  });
+});
+
+describe('the library', () => {
+  test('is searched on the device', async () => {
+    await openSegment('Library');
+
+    fireEvent.changeText(await screen.findByLabelText('Search your library'), ' MUTZ ');
+
+    await waitFor(() => expect(screen.queryByText('Lantern Scarf')).toBeNull());
+    expect(screen.getByText('Mützen')).toBeOnTheScreen();
+  });
+
+  test('filters for downloaded volumes', async () => {
+    const app = await openSegment('Library');
+
+    await app.user.press(await screen.findByRole('radio', { name: 'Downloaded' }));
+
+    expect(await findButton('Lantern Scarf, by North Loft, Downloaded')).toBeOnTheScreen();
+    expect(screen.queryByText('Mützen')).toBeNull();
+  });
+
+  test('downloads the PDF of a volume without a pattern', async () => {
+    const listing = createPdfListing({ patternId: null });
+    listing.files = [{ id: 'library-7', name: 'book.pdf', sizeBytes: null, volumeId: 2 }];
+    const app = await openSegment('Library', { 'GET /library/{volumeId}/files': listing });
+
+    await app.user.press(await findButton(/^Mützen/));
+
+    await screen.findByTestId('pdf-view');
+    expect(app.services.transfers.downloadPdf).toHaveBeenCalledWith(
+      expect.objectContaining({ url: 'http://api.test/library/2/pdf?fileId=library-7' }),
+    );
+  });
+});
+
+test.each(['Queue', 'Library'])('the %s is available after an offline restart', async (name) => {
+  const app = await openSegment(name);
+  await screen.findByText('Lantern Scarf');
+
+  await app.setOffline(true);
+  await app.restart();
+  await app.navigate('Tabs', { screen: 'Projects' });
+  await app.user.press(await screen.findByRole('tab', { name }));
+
+  expect(await screen.findByText('Lantern Scarf')).toBeOnTheScreen();
+});
