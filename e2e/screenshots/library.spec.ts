@@ -131,7 +131,7 @@ test('viewer and downloads', async ({ page, signIn, captureScreen }) => {
   await captureScreen('pdf-viewer');
   await getButton(page, 'All files').click();
   await captureScreen('pdf-files');
-  await goBack(page, 2);
+  await goBack(page, 3);
 
   const counter = new CounterPage(page);
   await counter.open();
@@ -180,6 +180,6 @@ test('viewer and downloads', async ({ page, signIn, captureScreen }) => {
   await getButton(page, 'Settings').last().click();
   await getButton(page, /^Downloaded PDFs/).click();
   await captureScreen('library-downloads');
-  await getButton(page, /^Delete harbor socks/).click();
+  await getButton(page, /^Delete Harbor socks/).click();
   await captureScreen('library-downloads-delete');
 });

@@ -25,7 +25,7 @@ describe('PDFs', () => {
   });
 
   test.each([
-    ['night_ferry_Charts.pdf', 'night ferry Charts'],
+    ['night_ferry_Charts.pdf', 'Night ferry Charts'],
     ['帽子 v1.2.PDF', '帽子 v1.2'],
     ['.pdf', 'PDF'],
   ])('labels the file %s as %s', (fileName, expected) => {

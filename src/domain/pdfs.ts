@@ -41,10 +41,16 @@ export function getTotalSize(pdfs: readonly SavedPdf[]): number {
   return pdfs.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
 }
 
-/** Returns, for example, "night ferry Charts" for "night_ferry_Charts.pdf". */
+export function removePdfExtension(fileName: string): string {
+  return fileName.replace(/\.pdf$/i, '');
+}
+
+/** Returns, for example, "Night ferry charts" for "night_ferry_charts.pdf". */
 export function formatFileName(fileName: string): string {
-  const label = fileName.replace(/\.pdf$/i, '').replace(/[_\s]+/g, ' ');
-  return label.trim() || 'PDF';
+  const label = removePdfExtension(fileName)
+    .replace(/[_\s]+/g, ' ')
+    .trim();
+  return label === '' ? 'PDF' : label.charAt(0).toUpperCase() + label.slice(1);
 }
 
 /** Returns, for example, "640 KB" or "2.4 MB", in the decimal units that phones use. */

@@ -6,8 +6,8 @@ export const readingPositionSchema = z.object({
   pageNumber: z.number().int().min(1),
   isGuideVisible: z.boolean(),
   /**
-   * The row guide's distance from the top of the viewer, in viewer widths. Pages are scaled to that
-   * width, so the value marks the same line on any screen.
+   * The distance of the row guide's center from the top of the viewer, in viewer widths. Pages are
+   * scaled to that width, so the value marks the same line on any screen.
    */
   guideOffset: z.number().min(0),
   updatedAt: z.number(),

@@ -17,7 +17,9 @@ interface DownloadFailureStateProps {
 }
 
 function getFailureMessage(failure: DownloadFailure): string {
-  if (failure === 'truncated') return 'The download stopped before the end, so nothing was saved.';
+  if (failure === 'interrupted') {
+    return 'It stopped before the end, so nothing was saved. Check your connection and try again.';
+  }
   return getErrorMessage(failure === 'notPdf' ? new ApiError('invalid_pdf') : failure);
 }
 

@@ -22,6 +22,8 @@ interface PdfFilesViewProps {
   origin: PdfOrigin;
   opensOnlyFile: boolean;
   onOpen: (fileId: string) => void;
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
 }
 
 function PdfFilesStatus({ pdfFiles }: { pdfFiles: PdfFiles }): ReactElement {
@@ -53,7 +55,12 @@ function PdfFilesStatus({ pdfFiles }: { pdfFiles: PdfFiles }): ReactElement {
 }
 
 /** The screen that precedes the viewer: choosing, downloading or attaching a file. */
-export function PdfFilesView({ origin, opensOnlyFile, onOpen }: PdfFilesViewProps): ReactElement {
+export function PdfFilesView({
+  origin,
+  opensOnlyFile,
+  onOpen,
+  onBack,
+}: PdfFilesViewProps): ReactElement {
   const pdfFiles = usePdfFiles(origin, opensOnlyFile, onOpen);
   const { query, choices, downloadState, cancelDownload } = pdfFiles;
   const { projectId } = origin;
@@ -62,7 +69,13 @@ export function PdfFilesView({ origin, opensOnlyFile, onOpen }: PdfFilesViewProp
 
   return (
     <Screen
-      header={<StackHeader title={query.data?.title ?? 'PDF'} banner={<ConnectionBanner />} />}
+      header={
+        <StackHeader
+          title={query.data?.title ?? 'PDF'}
+          onBack={onBack}
+          banner={<ConnectionBanner />}
+        />
+      }
       footer={
         (canAttach || canChooseAnother) && (
           <BottomActionBar>

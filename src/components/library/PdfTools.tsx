@@ -37,10 +37,11 @@ export function PdfTools({
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [isChoosingPage, setIsChoosingPage] = useState(false);
   const maxTop = Math.max(0, height - GUIDE_HEIGHT - TOOLBAR_HEIGHT - bottomInset);
-  const guideTop = Math.min(guideOffset * width, maxTop);
+  const clampTop = (top: number): number => Math.min(Math.max(top, 0), maxTop);
+  const guideTop = clampTop(guideOffset * width - GUIDE_HEIGHT / 2);
 
   function moveGuide(top: number): void {
-    onChange({ guideOffset: Math.min(Math.max(top, 0), maxTop) / width });
+    onChange({ guideOffset: (clampTop(top) + GUIDE_HEIGHT / 2) / width });
   }
 
   function stepGuide(direction: -1 | 1): void {

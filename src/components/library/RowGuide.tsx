@@ -45,8 +45,7 @@ export function RowGuide({ top, maxTop, onMove, onStep }: RowGuideProps): ReactE
         }
       >
         <View className="items-end justify-center" style={{ height: GUIDE_HEIGHT }}>
-          <View className="absolute inset-x-0 h-[22px] bg-primary opacity-30" />
-          <View className="absolute inset-x-0 h-[22px] border-b-2 border-primary" />
+          <View className="absolute inset-x-0 h-5 bg-primary opacity-[0.35]" />
           <View className="h-[30px] w-7 items-center justify-center rounded-l-photo bg-primary">
             <Icon icon={GripHorizontalIcon} size={16} color="on-primary" />
           </View>

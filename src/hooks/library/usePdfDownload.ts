@@ -22,7 +22,7 @@ interface DownloadRequest {
 }
 
 /** An error of the server or the connection, or a fault of the received file or the disk. */
-export type DownloadFailure = Error | 'truncated' | 'notPdf' | 'storageFull';
+export type DownloadFailure = Error | 'interrupted' | 'notPdf' | 'storageFull';
 
 export type DownloadState =
   | { status: 'idle' }
@@ -41,8 +41,8 @@ type SettledResult = Exclude<DownloadResult, { outcome: 'httpError' }>;
 function getFailure(result: SettledResult | undefined): DownloadFailure | null {
   switch (result?.outcome) {
     case 'networkError':
-      return new ApiError('network_error');
     case 'truncated':
+      return 'interrupted';
     case 'notPdf':
     case 'storageFull':
       return result.outcome;
@@ -77,7 +77,7 @@ export function usePdfDownload(origin: PdfOrigin, onOpen: (fileId: string) => vo
   }
 
   async function download({ listing, file, controller }: DownloadRequest): Promise<SettledResult> {
-    if (!onlineManager.isOnline()) return { outcome: 'networkError' };
+    if (!onlineManager.isOnline()) throw new ApiError('network_error');
     const result = await credentials.authorize((headers) =>
       transfers.downloadPdf({
         url: getPdfUrl(apiUrl, origin, file.id),

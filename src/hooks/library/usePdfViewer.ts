@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { showToast } from '@/components/common/showToast';
-import { formatFileName, type SavedPdf } from '@/domain/pdfs';
+import { removePdfExtension, type SavedPdf } from '@/domain/pdfs';
 import { getPositionKey, INITIAL_POSITION, type ReadingPosition } from '@/domain/readingPositions';
 import { useServices } from '@/services';
 import { updateReadingPosition, useReadingPositionStore } from '@/storage/readingPositionStore';
@@ -42,7 +42,7 @@ export function usePdfViewer(pdf: SavedPdf, projectId: number | undefined): PdfV
 
   function share(): void {
     sharing
-      .shareFile({ path: pdf.path, kind: 'pdf', title: formatFileName(pdf.fileName) })
+      .shareFile({ path: pdf.path, kind: 'pdf', title: removePdfExtension(pdf.fileName) })
       .catch(() => showToast({ message: 'The PDF couldn’t be shared.', tone: 'error' }));
   }
 

@@ -83,7 +83,7 @@ describe('getting a PDF', () => {
     const files = [createPdfFile(), createPdfFile({ id: 'free-1-2', name: 'charts.pdf' })];
     const app = await openListing(createPdfListing({ files }));
 
-    await app.user.press(await findButton('charts, Not downloaded · 2 MB'));
+    await app.user.press(await findButton('Charts, Not downloaded · 2 MB'));
     await screen.findByTestId('pdf-view');
 
     expect(getDownloadMock(app).mock.calls.map(([{ url }]) => url)).toEqual([
@@ -114,13 +114,24 @@ describe('getting a PDF', () => {
     [{ outcome: 'notPdf' }, /didn’t send a PDF/],
     [{ outcome: 'truncated' }, /stopped before the end/],
     [{ outcome: 'storageFull' }, /out of space/],
-    [{ outcome: 'networkError' }, /Needs connection/],
+    [{ outcome: 'networkError' }, /Check your connection/],
     [createHttpError(429, 'download_limit_reached'), /download limit for today/],
     [createHttpError(403, 'purchase_required'), /must be purchased or added/],
   ])('explains the result %j', async (result, expected) => {
     await openListing(undefined, Promise.resolve(result));
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('needs a connection for a file that is not saved', async () => {
+    const files = [createPdfFile(), createPdfFile({ id: 'free-1-2', name: 'charts.pdf' })];
+    const app = await openListing(createPdfListing({ files }));
+    const button = await findButton(/^Charts/);
+    await app.setOffline(true);
+
+    await app.user.press(button);
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
   });
 
   test('Retry downloads again after a failure', async () => {
@@ -220,7 +231,7 @@ describe('the viewer', () => {
     await loadDocument();
 
     expect(screen.getByTestId('pdf-view').props.initialPageNumber).toBe(7);
-    expect(getGuideTop()).toBe(130);
+    expect(getGuideTop()).toBe(108);
   });
 
   test('keeps a separate page for each project', async () => {
@@ -236,7 +247,7 @@ describe('the viewer', () => {
   });
 
   test.each([
-    [80, 200],
+    [80, 178],
     [-900, 0],
     [900, 598],
   ])('a drag of %d pt leaves the guide at %d', async (translationY, expected) => {
@@ -282,6 +293,15 @@ describe('the viewer', () => {
     await app.user.press(await findButton('Back'));
 
     expect(release).toHaveBeenCalled();
+  });
+
+  test('Back returns from the file list to the document', async () => {
+    const app = await openSavedPdf();
+
+    await app.user.press(await findButton('All files'));
+    await app.user.press(await findButton('Back'));
+
+    expect(screen.getByTestId('pdf-view')).toBeOnTheScreen();
   });
 
   test('shares the file', async () => {
@@ -331,7 +351,7 @@ describe('Downloads', () => {
   test('deletes a file after a confirmation', async () => {
     const app = await openDownloads();
 
-    await app.user.press(await findButton('Delete scarf'));
+    await app.user.press(await findButton('Delete Scarf'));
     await app.user.press(await findButton('Delete'));
 
     await screen.findByText('1 PDF · 400 KB');

@@ -25,7 +25,14 @@ export function PatternPdfScreen({ route }: RootScreenProps<'PatternPdf'>): Reac
   }
 
   if (!openPdf || isListRequested) {
-    return <PdfFilesView origin={origin} opensOnlyFile={fileId === undefined} onOpen={openFile} />;
+    return (
+      <PdfFilesView
+        origin={origin}
+        opensOnlyFile={fileId === undefined}
+        onOpen={openFile}
+        onBack={openPdf && (() => openFile(openPdf.id))}
+      />
+    );
   }
   return (
     <PdfViewer
