@@ -76,7 +76,7 @@ func (d *Downloader) Open(ctx context.Context, rawURL string) (*Download, error)
 	timer := time.AfterFunc(d.client.config.Timeout, cancel)
 	defer timer.Stop()
 
-	response, err := d.followRedirects(ctx, rawURL)
+	response, err := d.followRedirects(ctx, rawURL) //nolint:bodyclose // Download.Close closes it.
 	if err != nil {
 		cancel()
 		return nil, err
