@@ -4,9 +4,11 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 
+import { keepHiddenScreensLaidOut } from './hiddenScreens';
 import { createPreviewServices } from './services';
 
 async function startPreview(): Promise<void> {
+  keepHiddenScreensLaidOut();
   const services = await createPreviewServices();
   registerRootComponent(() => createElement(App, { services }));
 }
