@@ -47,7 +47,7 @@ export function getPatternValues(
 
 export function createCastOnValues(
   today: string,
-  { patternId, patternName, craft }: Partial<LinkedPattern> = {},
+  { patternId, patternName, craft, notes }: Partial<LinkedPattern> & { notes?: string } = {},
 ): ProjectFormValues {
   return {
     name: suggestName(patternName ?? ''),
@@ -58,7 +58,7 @@ export function createCastOnValues(
     patternName: patternId ? (patternName ?? '') : '',
     startedAt: today,
     completedAt: '',
-    notes: '',
+    notes: notes ?? '',
   };
 }
 

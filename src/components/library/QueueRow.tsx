@@ -48,6 +48,7 @@ export const QueueRow = memo(function QueueRow({
   function castOn(): void {
     navigation.navigate('CastOn', {
       queueEntryId: entry.id,
+      notes: notes ?? undefined,
       patternId: pattern?.id,
       patternName: pattern?.name ?? name,
       craft: pattern ? toProjectCraft(pattern.craft) : undefined,

@@ -20,7 +20,7 @@ import {
 const MOVE_ROUTE = 'PUT /queue/{entryId}/position';
 const REMOVE_ROUTE = 'DELETE /queue/{entryId}';
 
-const SCARF = createQueueEntry();
+const SCARF = createQueueEntry({ notes: 'For Dad' });
 const BLANKET = createQueueEntry({
   id: 2,
   name: 'Blanket',
@@ -99,6 +99,17 @@ describe('the queue', () => {
     await app.user.press(await findButton('Cast on Blanket'));
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'CastOn', params: expected });
+  });
+
+  test('a project cast on from an entry keeps its notes', async () => {
+    const app = await openSegment('Queue', { 'POST /projects': NO_RESPONSE });
+
+    await app.user.press(await findButton('Cast on Lantern Scarf'));
+    await app.user.press(await findButton('Save'));
+
+    await waitFor(() =>
+      expect(app.api.getCalls('POST /projects')).toMatchObject([{ body: { notes: 'For Dad' } }]),
+    );
   });
 
   test('Pattern detail adds its pattern', async () => {

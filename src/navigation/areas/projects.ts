@@ -19,6 +19,8 @@ export type ProjectsParamList = {
         patternName?: string;
         craft?: 'knitting' | 'crochet' | 'other';
         queueEntryId?: number;
+        /** The queue entry's notes, which the project keeps once the entry is removed. */
+        notes?: string;
       }
     | undefined;
   ProjectDetail: { projectId: number; ownerUsername: string };
