@@ -18,7 +18,7 @@ type catalogServices struct {
 }
 
 func (a *App) wireCatalog(context.Context) error {
-	store := &cache.Store{Pool: a.pool, Jobs: a.jobs, Now: a.now, Logger: a.logger}
+	store := &cache.Store{Pool: a.pool, Redis: a.redis, Jobs: a.jobs, Now: a.now, Logger: a.logger}
 	a.scheduleExpiry("catalog_cache", "stored_at", cache.MaxAge)
 	a.catalog.Service = catalog.NewService(a.ravelry, store)
 	a.handlers.CatalogHandler = &httpapi.CatalogHandler{Catalog: a.catalog.Service, Stash: stash.NewService(a.ravelry)}

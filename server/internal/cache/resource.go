@@ -115,8 +115,14 @@ func (r *Resource[K, V]) Put(ctx context.Context, key K, value V) error {
 // getPayloads returns the payload of each key at the key's index, or nil if the key does not exist.
 func (r *Resource[K, V]) getPayloads(ctx context.Context, token string, keys []K) ([][]byte, error) {
 	return r.readThrough(ctx, token, keys, func(missingKeys []K) ([][]byte, error) {
-		return coalesce(ctx, &r.loads, r.getLoadKey(missingKeys), func(ctx context.Context) ([][]byte, error) {
-			// A load of the same keys may have finished since the first read.
+		loadKey := r.getLoadKey(missingKeys)
+		return coalesce(ctx, &r.loads, loadKey, func(ctx context.Context) ([][]byte, error) {
+			unlock, err := r.store.lockLoad(ctx, loadKey)
+			if err != nil {
+				return nil, err
+			}
+			defer unlock()
+			// A load of the same keys, on any instance, may have finished since the first read.
 			return r.readThrough(ctx, token, missingKeys, func(missingKeys []K) ([][]byte, error) {
 				return r.loadAndWrite(ctx, token, missingKeys)
 			})

@@ -1,6 +1,6 @@
 // Package cache stores public Ravelry data in PostgreSQL. It serves stale entries while a job
-// refreshes them, and coalesces concurrent misses. All members share it, so a cached value must
-// have no per-member field.
+// refreshes them, and coalesces concurrent misses across instances. All members share it, so a
+// cached value must have no per-member field.
 package cache
 
 import (
@@ -14,6 +14,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"woolwren/server/internal/jobs"
+	"woolwren/server/internal/redisstore"
 )
 
 // MaxAge is the time after its last successful load at which an entry expires.
@@ -22,6 +23,7 @@ const MaxAge = 7 * 24 * time.Hour
 // Store holds the entries of all resources in the table catalog_cache.
 type Store struct {
 	Pool   *pgxpool.Pool
+	Redis  *redisstore.Client
 	Jobs   *jobs.Queue
 	Now    func() time.Time
 	Logger *slog.Logger

@@ -78,6 +78,21 @@ func TestHundredIdenticalColdSearchesMakeOneUpstreamSearch(t *testing.T) {
 	assert.Equal(t, 1, server.Ravelry.CountCalls(searchRoute))
 }
 
+func TestHundredIdenticalColdSearchesOnTwoInstancesMakeOneUpstreamSearch(t *testing.T) {
+	server, client := startAsWren(t)
+	clients := []*testserver.Client{client, server.StartInstance(t).NewClient(client.Session)}
+	// The latency keeps the first load in flight while both instances receive requests.
+	server.Ravelry.SetLatency(250 * time.Millisecond)
+
+	var requests sync.WaitGroup
+	for index := range 100 {
+		requests.Go(func() { assert.Equal(t, http.StatusOK, clients[index%2].Get(t, "/patterns?query=hat").Status) })
+	}
+	requests.Wait()
+
+	assert.Equal(t, 1, server.Ravelry.CountCalls(searchRoute))
+}
+
 func TestStaleSearchIsServedWhileRavelryIsDown(t *testing.T) {
 	server, client := startAsWren(t)
 	expected := searchPatterns(t, client, "query=hat")

@@ -22,7 +22,7 @@ func startService(t *testing.T) (server *testserver.Server, service *catalog.Ser
 	server = testserver.Start(t)
 	logger := slog.New(slog.DiscardHandler)
 	queue := jobs.NewQueue(jobs.Config{}, server.Redis, nil, logger)
-	store := &cache.Store{Pool: server.Pool, Jobs: queue, Now: server.Clock.Now, Logger: logger}
+	store := &cache.Store{Pool: server.Pool, Redis: server.Redis, Jobs: queue, Now: server.Clock.Now, Logger: logger}
 	client := ravelry.NewClient(ravelry.Config{APIURL: server.Ravelry.URL()})
 	return server, catalog.NewService(client, store), server.Ravelry.MintToken("wren").AccessToken
 }
