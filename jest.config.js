@@ -21,7 +21,9 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
 ].join('|');
 
-const ROOTS = ['src', 'dev', 'scripts', 'test'].map((directory) => `<rootDir>/${directory}`);
+const ROOTS = ['src', 'dev', 'scripts', 'bench', 'test'].map(
+  (directory) => `<rootDir>/${directory}`,
+);
 
 function createNativeProject(platform) {
   // `watchPlugins` is a global option, which Jest rejects inside a project.
