@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"os"
 	"path/filepath"
+	"strconv"
 	"strings"
 	"sync"
 
@@ -17,6 +18,9 @@ import (
 
 // photoSizes maps each size variant to its long edge in pixels.
 var photoSizes = map[string]int{"square": 75, "thumbnail": 100, "small": 240, "small2": 320, "medium": 500, "medium2": 640, "large": 1600}
+
+// imageShards replace Ravelry's image hosts.
+var imageShards = []string{"images4-f", "images4-g"}
 
 type photo struct {
 	ID int
@@ -32,12 +36,16 @@ var resizedSeedImages sync.Map
 
 func (s *Server) registerImageRoutes() {
 	// Ravelry serves images from other hosts, so API faults and call counts do not apply.
-	s.router.Get("/uploads/{owner}/{photoID}/{filename}", s.serveImage)
+	s.router.Get("/{shard}/uploads/{owner}/{uploadID}/{filename}", s.serveImage)
 	s.handleAPI("GET /photos/{id}/sizes.json", s.listPhotoSizes)
 }
 
+// buildPhotoURL varies like Ravelry's URLs, so that payloads compress alike: the upload id is
+// unrelated to the photo id, and each size is on either of two shards.
 func (s *Server) buildPhotoURL(p photo, size string) string {
-	return fmt.Sprintf("%s/uploads/%s/%d/%s_%s.jpg", s.config.PublicURL, p.Owner.Username, p.ID, p.Image, size)
+	uploadID := hashText(strconv.Itoa(p.ID)) % 1_000_000_000
+	shard := imageShards[hashText(fmt.Sprint(uploadID, size))%7%len(imageShards)]
+	return fmt.Sprintf("%s/%s/uploads/%s/%d/%s_%s.jpg", s.config.PublicURL, shard, p.Owner.Username, uploadID, p.Image, size)
 }
 
 func (s *Server) renderPhoto(p photo) object {
