@@ -2,7 +2,8 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { Services } from '@/services';
 
-import { ApiError, hasErrorCode, toApiError } from './errors';
+import { toApiError } from './errors';
+import { reportApiError } from './reportApiError';
 import type { components, paths } from './schema.gen';
 import { sendRequest, type HttpRequest, type HttpResult } from './transport';
 
@@ -57,12 +58,8 @@ export function createApiClient(
     },
   });
   client.use({
-    onError: ({ error, request, schemaPath }) => {
-      const isRoutine = hasErrorCode(error, 'cancelled', 'network_error', 'session_expired');
-      if (isRoutine || !(error instanceof ApiError)) return;
-      const { status, code } = error;
-      crashReporter.reportFailedCall({ method: request.method, route: schemaPath, status, code });
-    },
+    onError: ({ error, request, schemaPath }) =>
+      reportApiError(crashReporter, { method: request.method, route: schemaPath }, error),
   });
   return client;
 }

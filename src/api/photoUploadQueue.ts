@@ -1,18 +1,46 @@
+import { create } from 'zustand';
+
 import type { PhotoUpload } from '@/domain/projectPhotos';
 import type { Services } from '@/services';
 import type { TransferProgress } from '@/services/transfers';
 import { getActiveUserId } from '@/storage/createStore';
-import { findUpload, getPhotoPath, removeUpload, setUploadState, usePhotoUploadStore, useUploadProgressStore } from '@/storage/photoUploadStore';
+import {
+  findUpload,
+  getPhotoPath,
+  removeUpload,
+  setUploadState,
+  usePhotoUploadStore,
+  useUploadProgressStore,
+} from '@/storage/photoUploadStore';
 
 import type { AccountScope } from './accountScope';
 import { useConnectionStore } from './connection';
-import { ApiError, hasErrorCode, isRetryableError } from './errors';
+import { ApiError, hasErrorCode, isConnectionError, isRetryableError } from './errors';
 import { fetchServerUpload, retryServerUpload, sendPhotoFile, type ServerUpload } from './photos';
 import { cacheProjectPhoto } from './projects';
 import { RETRY_DELAY_MS } from './queryClient';
 
 /** Polling keeps the queue correct while the event socket is down. */
-export const UPLOAD_POLL_INTERVAL_MS = 3_000;
+const UPLOAD_POLL_INTERVAL_MS = 3_000;
+
+interface Transfer {
+  uploadId: string;
+  controller: AbortController;
+  /** The system closes the connections of an app that is in the background. */
+  wasBackgrounded: boolean;
+}
+
+const usePauseStore = create(() => ({ isPaused: false }));
+
+/** Aborts the running transfer, which becomes pending again, and starts none until `task` settles. */
+export async function runWithUploadsPaused(task: () => Promise<void>): Promise<void> {
+  usePauseStore.setState({ isPaused: true });
+  try {
+    await task();
+  } finally {
+    usePauseStore.setState({ isPaused: false });
+  }
+}
 
 function getUploads(...states: PhotoUpload['state'][]): PhotoUpload[] {
   return usePhotoUploadStore.getState().uploads.filter(({ state }) => states.includes(state));
@@ -30,10 +58,12 @@ function reportProgress({ transferredBytes, totalBytes }: TransferProgress): voi
 export function startPhotoUploadQueue(services: Services, scope: AccountScope): () => void {
   const { userId } = scope.account;
   let isStopped = false;
-  let activeTransfer: AbortController | null = null;
+  let activeTransfer: Transfer | null = null;
 
   function canSend(): boolean {
-    return !isStopped && getActiveUserId() === userId && useConnectionStore.getState().hasNetwork;
+    const { hasNetwork, isForeground } = useConnectionStore.getState();
+    const isRunning = !isStopped && !usePauseStore.getState().isPaused;
+    return isRunning && getActiveUserId() === userId && hasNetwork && isForeground;
   }
 
   async function applyServerState(upload: PhotoUpload, result: ServerUpload): Promise<void> {
@@ -64,24 +94,50 @@ export function startPhotoUploadQueue(services: Services, scope: AccountScope): 
     }
   }
 
-  async function sendNextUpload(): Promise<void> {
-    const [upload] = getUploads('pending');
-    if (!upload || activeTransfer || !canSend()) return;
+  function recordFailure({ uploadId, wasBackgrounded }: Transfer, error: unknown): void {
+    // The upload stays in "uploading", from which the next start resumes it.
+    if (isStopped || hasErrorCode(error, 'session_expired')) return;
 
-    activeTransfer = new AbortController();
+    // With a network, a transfer is cancelled only by a pause or by the removal of its photo.
+    const isInterrupted =
+      hasErrorCode(error, 'cancelled') || (wasBackgrounded && isConnectionError(error));
+    if (isInterrupted && useConnectionStore.getState().hasNetwork) {
+      setUploadState(userId, uploadId, 'pending');
+      return;
+    }
+    const code = error instanceof ApiError ? error.code : 'internal';
+    setUploadState(userId, uploadId, 'failed', code === 'cancelled' ? 'network_error' : code);
+  }
+
+  async function sendUpload(upload: PhotoUpload): Promise<void> {
+    const controller = new AbortController();
+    const transfer = { uploadId: upload.id, controller, wasBackgrounded: false };
+    activeTransfer = transfer;
     useUploadProgressStore.setState({ percent: 0 });
     setUploadState(userId, upload.id, 'uploading');
     try {
-      const result = await deliverWithRetry(upload, activeTransfer.signal);
+      const result = await deliverWithRetry(upload, controller.signal);
       if (!isStopped) await applyServerState(upload, result);
     } catch (error) {
-      // The upload stays in "uploading", from which the next start resumes it.
-      if (isStopped || hasErrorCode(error, 'session_expired')) return;
-      const code = error instanceof ApiError ? error.code : 'internal';
-      setUploadState(userId, upload.id, 'failed', code === 'cancelled' ? 'network_error' : code);
+      recordFailure(transfer, error);
     } finally {
       activeTransfer = null;
-      void sendNextUpload();
+      updateQueue();
+    }
+  }
+
+  /** Aborts the running transfer if it must not continue, or starts the next one. */
+  function updateQueue(): void {
+    if (!activeTransfer) {
+      const [upload] = getUploads('pending');
+      if (upload && canSend()) void sendUpload(upload);
+      return;
+    }
+    const { hasNetwork, isForeground } = useConnectionStore.getState();
+    if (!isForeground) activeTransfer.wasBackgrounded = true;
+    const isRemoved = findUpload(activeTransfer.uploadId) === undefined;
+    if (isRemoved || !hasNetwork || usePauseStore.getState().isPaused) {
+      activeTransfer.controller.abort();
     }
   }
 
@@ -102,19 +158,18 @@ export function startPhotoUploadQueue(services: Services, scope: AccountScope): 
   getUploads('uploading').forEach(({ id }) => setUploadState(userId, id, 'pending'));
   const pollTimer = setInterval(() => checkUploads('processing'), UPLOAD_POLL_INTERVAL_MS);
   const unsubscribers = [
-    usePhotoUploadStore.subscribe(() => void sendNextUpload()),
-    useConnectionStore.subscribe(({ hasNetwork }) =>
-      hasNetwork ? void sendNextUpload() : activeTransfer?.abort(),
-    ),
+    usePhotoUploadStore.subscribe(updateQueue),
+    useConnectionStore.subscribe(updateQueue),
+    usePauseStore.subscribe(updateQueue),
     // A failed upload can succeed after all: its response was lost, or another device retried it.
     scope.eventSocket.subscribe('project', null, () => checkUploads('processing', 'failed')),
   ];
   checkUploads('processing', 'failed');
-  void sendNextUpload();
+  updateQueue();
 
   return () => {
     isStopped = true;
-    activeTransfer?.abort();
+    activeTransfer?.controller.abort();
     clearInterval(pollTimer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   };

@@ -6,8 +6,11 @@ import { getPhotoPath } from '@/storage/photoUploadStore';
 import type { AccountScope } from './accountScope';
 import { getData, type ApiClient, type Schemas } from './client';
 import { ApiError, hasErrorCode, toApiError } from './errors';
+import { reportApiError } from './reportApiError';
 
 export type ServerUpload = Schemas['PhotoUpload'];
+
+const UPLOAD_CALL = { method: 'POST', route: '/projects/{projectId}/photos' };
 
 const TRANSFER_ERROR_CODES = {
   cancelled: 'cancelled',
@@ -48,7 +51,7 @@ export async function deleteServerPhoto(
 
 /** Sends the device's file with the token of the account that took the photo. */
 export async function sendPhotoFile(
-  { apiUrl, transfers }: Services,
+  { apiUrl, crashReporter, transfers }: Services,
   { account, credentials }: AccountScope,
   upload: PhotoUpload,
   options: { signal: AbortSignal; onProgress: (progress: TransferProgress) => void },
@@ -63,7 +66,12 @@ export async function sendPhotoFile(
       ...options,
     }),
   );
-  if (result.outcome !== 'responded') throw new ApiError(TRANSFER_ERROR_CODES[result.outcome]);
-  if (result.status !== 201) throw toApiError(result);
-  return result.body as ServerUpload;
+  if (result.outcome === 'responded' && result.status === 201) return result.body as ServerUpload;
+
+  const error =
+    result.outcome === 'responded'
+      ? toApiError(result)
+      : new ApiError(TRANSFER_ERROR_CODES[result.outcome]);
+  reportApiError(crashReporter, UPLOAD_CALL, error);
+  throw error;
 }

@@ -3,6 +3,7 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import { useConnectionStore } from '@/api/connection';
 import { AppText } from '@/components/common/AppText';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Icon } from '@/components/common/Icon';
@@ -14,7 +15,7 @@ import { useLocalPhotos } from '@/hooks/projects/useLocalPhotos';
 import { usePhotoActions } from '@/hooks/projects/usePhotoActions';
 import { PAGE_MARGIN, useContentWidth } from '@/styles/layout';
 
-import { getUploadFailureMessage } from './getUploadFailureMessage';
+import { getUploadMessage } from './getUploadMessage';
 import { MAX_TILE_FONT_SCALE, PhotoTile } from './PhotoTile';
 
 const TILE_GAP = 8;
@@ -40,7 +41,10 @@ export function ProjectPhotoGrid({ project }: { project: Project }): ReactElemen
   const navigation = useNavigation();
   const actions = usePhotoActions();
   const photos = mergeProjectPhotos(project, useLocalPhotos());
-  const failedPhoto = photos.find(({ state }) => state === 'failed');
+  const hasNetwork = useConnectionStore((connection) => connection.hasNetwork);
+  const blockedPhoto = photos.find(
+    ({ state }) => state === 'failed' || (state === 'pending' && !hasNetwork),
+  );
   const cellSize = (useContentWidth() - 2 * PAGE_MARGIN + TILE_GAP) / COLUMN_COUNT;
 
   function getTileStyle(index: number): ViewStyle & { top: number; height: number } {
@@ -87,7 +91,9 @@ export function ProjectPhotoGrid({ project }: { project: Project }): ReactElemen
           </AppText>
         </Touchable>
       </View>
-      {failedPhoto && <Notice tone="warning" message={getUploadFailureMessage(failedPhoto)} />}
+      {blockedPhoto && (
+        <Notice tone="warning" message={getUploadMessage(blockedPhoto, hasNetwork)} />
+      )}
       <ConfirmDialog {...actions.dialogProps} />
     </>
   );

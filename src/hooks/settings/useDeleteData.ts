@@ -1,4 +1,5 @@
 import { useAccount, useApi } from '@/api/accountScope';
+import { runWithUploadsPaused } from '@/api/photoUploadQueue';
 import { useSessionManager } from '@/api/sessionContext';
 import { showToast } from '@/components/common/showToast';
 import { useApiMutation, type ApiMutation } from '@/hooks/common/useApiMutation';
@@ -14,16 +15,19 @@ export function useDeleteData(): ApiMutation<void> {
   const { signOut } = useSessionManager();
   const { files } = useServices();
 
+  async function deleteData(): Promise<void> {
+    await api.DELETE('/account/data');
+    // The files go first, because a member who is still signed in can retry a failure.
+    await files.deleteDirectory(getAccountDirectory(userId));
+    await signOut().finally(() => {
+      eraseAccountStores(userId);
+      eraseQueryCache(userId);
+    });
+  }
+
   return useApiMutation({
-    mutationFn: async () => {
-      await api.DELETE('/account/data');
-      // The files go first, because a member who is still signed in can retry a failure.
-      await files.deleteDirectory(getAccountDirectory(userId));
-      await signOut().finally(() => {
-        eraseAccountStores(userId);
-        eraseQueryCache(userId);
-      });
-    },
+    // An upload that reached the server after the deletion would be stored there.
+    mutationFn: () => runWithUploadsPaused(deleteData),
     onSuccess: () => showToast({ message: 'Your data is deleted.', tone: 'success' }),
     onError: () => true,
   });

@@ -2,6 +2,7 @@ import CloudCheckIcon from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useConnectionStore } from '@/api/connection';
 import { useProjects } from '@/api/projects';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -11,7 +12,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
-import { getUploadFailureMessage } from '@/components/projects/getUploadFailureMessage';
+import { getUploadMessage } from '@/components/projects/getUploadMessage';
 import { PhotoTile } from '@/components/projects/PhotoTile';
 import { getProjectName } from '@/domain/projects';
 import { useLocalPhotos } from '@/hooks/projects/useLocalPhotos';
@@ -23,6 +24,7 @@ export function PhotoUploadsScreen({ navigation }: RootScreenProps<'PhotoUploads
   const photos = useLocalPhotos();
   const { data: projects } = useProjects();
   const actions = usePhotoActions();
+  const hasNetwork = useConnectionStore((connection) => connection.hasNetwork);
   return (
     <Screen header={<StackHeader title="Photo uploads" banner={<ConnectionBanner />} />}>
       <ScreenScrollView>
@@ -50,11 +52,7 @@ export function PhotoUploadsScreen({ navigation }: RootScreenProps<'PhotoUploads
                 <AppText variant="heading" numberOfLines={2}>
                   {project ? getProjectName(project) : 'Project photo'}
                 </AppText>
-                <AppText variant="secondary">
-                  {photo.state === 'failed'
-                    ? getUploadFailureMessage(photo)
-                    : 'Kept on this phone until Ravelry has it.'}
-                </AppText>
+                <AppText variant="secondary">{getUploadMessage(photo, hasNetwork)}</AppText>
               </View>
             </Card>
           );

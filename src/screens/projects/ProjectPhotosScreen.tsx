@@ -16,12 +16,20 @@ export function ProjectPhotosScreen({
 }: RootScreenProps<'ProjectPhotos'>): ReactElement {
   const { projectId, ownerUsername, photoId } = route.params;
   const { data: project } = useProject(projectId, ownerUsername);
-  const localPhotos = useLocalPhotos();
-  // A snapshot, so that a live update does not change the photo on screen.
-  const [photos] = useState(() =>
-    mergeProjectPhotos({ id: projectId, photos: project?.photos ?? [] }, localPhotos),
+  const currentPhotos = mergeProjectPhotos(
+    { id: projectId, photos: project?.photos ?? [] },
+    useLocalPhotos(),
   );
-  const closeViewer = (): void => navigation.goBack();
+  // A snapshot of the order, so that a live update does not replace the photo on screen.
+  const [initialPhotos] = useState(currentPhotos);
+  const photos = initialPhotos.map(
+    (photo) => currentPhotos.find(({ id }) => id === photo.id) ?? photo,
+  );
+
+  function closeViewer(): void {
+    // A slow deletion can finish after the viewer has closed.
+    if (navigation.isFocused()) navigation.goBack();
+  }
   const actions = usePhotoActions(closeViewer);
 
   function renderDeleteButton(index: number): ReactElement | null {
