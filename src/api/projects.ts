@@ -31,6 +31,12 @@ export function useProjects(): UseQueryResult<ProjectSummary[]> {
   });
 }
 
+/** Returns the project's entry in the member's cached list. It sends no request. */
+export function useCachedProjectSummary(projectId: number): ProjectSummary | undefined {
+  const projects = useAccountScope().queryClient.getQueryData<ProjectSummary[]>(PROJECT_LIST_KEY);
+  return projects?.find(({ id }) => id === projectId);
+}
+
 export function getProjectQueryOptions(
   { api, account }: AccountScope,
   projectId: number,

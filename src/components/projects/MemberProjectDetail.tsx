@@ -6,15 +6,24 @@ import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
-import { getProjectName } from '@/domain/projects';
+import { getProjectName, type Project } from '@/domain/projects';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 
-import type { ProjectDetailProps } from './OwnProjectDetail';
 import { ProjectFavoriteButton } from './ProjectFavoriteButton';
 import { ProjectSections } from './ProjectSections';
 
+interface MemberProjectDetailProps {
+  project: Project;
+  onRefresh: () => Promise<unknown>;
+}
+
 /** Another member's project, which is read-only. */
-export function MemberProjectDetail({ project, refreshControl }: ProjectDetailProps): ReactElement {
+export function MemberProjectDetail({
+  project,
+  onRefresh,
+}: MemberProjectDetailProps): ReactElement {
   const navigation = useNavigation();
+  const refreshControl = usePullToRefresh(onRefresh);
   const { id: projectId, ownerUsername, photos } = project;
   const name = getProjectName(project);
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import SquarePenIcon from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { BottomActionBar } from '@/components/common/BottomActionBar';
@@ -11,8 +11,10 @@ import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { StackHeader } from '@/components/common/StackHeader';
 import { CountRowsButton } from '@/components/counters/CountRowsButton';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
+import { DataDetail } from '@/components/data/DataDetail';
 import { PdfButton } from '@/components/library/PdfButton';
-import { getProjectName, type Project } from '@/domain/projects';
+import { getProjectName, type Project, type ProjectSummary } from '@/domain/projects';
+import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 
 import { ProjectFavoriteButton } from './ProjectFavoriteButton';
 import { ProjectPhotoGrid } from './ProjectPhotoGrid';
@@ -21,51 +23,50 @@ import { ProjectSections } from './ProjectSections';
 /** The header truncates a longer name, so the page repeats it in full. */
 const MAX_HEADER_NAME_LENGTH = 20;
 
-export interface ProjectDetailProps extends Pick<ScrollViewProps, 'refreshControl'> {
-  project: Project;
+interface OwnProjectDetailProps {
+  /** Enough for the title, the counter and the PDF, which work offline without the details. */
+  summary: ProjectSummary;
+  query: UseQueryResult<Project>;
 }
 
-export function OwnProjectDetail({ project, refreshControl }: ProjectDetailProps): ReactElement {
+export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): ReactElement {
   const navigation = useNavigation();
-  const name = getProjectName(project);
+  const refreshControl = usePullToRefresh(query.refetch);
+  const { id: projectId, patternId } = summary;
+  const name = getProjectName(summary);
+  const headerActions = query.data && (
+    <>
+      <ProjectFavoriteButton project={query.data} variant="plain" />
+      <IconButton
+        icon={SquarePenIcon}
+        label="Edit project"
+        onPress={() => navigation.navigate('EditProject', { projectId })}
+      />
+    </>
+  );
   return (
     <Screen
-      header={
-        <StackHeader
-          title={name}
-          banner={<ConnectionBanner />}
-          actions={
-            <>
-              <ProjectFavoriteButton project={project} variant="plain" />
-              <IconButton
-                icon={SquarePenIcon}
-                label="Edit project"
-                onPress={() => navigation.navigate('EditProject', { projectId: project.id })}
-              />
-            </>
-          }
-        />
-      }
+      header={<StackHeader title={name} banner={<ConnectionBanner />} actions={headerActions} />}
       footer={
         <BottomActionBar>
-          <PdfButton patternId={project.patternId} projectId={project.id} />
-          <CountRowsButton
-            projectId={project.id}
-            projectName={name}
-            patternId={project.patternId}
-          />
+          <PdfButton patternId={patternId} projectId={projectId} />
+          <CountRowsButton projectId={projectId} projectName={name} patternId={patternId} />
         </BottomActionBar>
       }
     >
-      <ScreenScrollView refreshControl={refreshControl}>
-        <ProjectPhotoGrid project={project} />
-        {name.length > MAX_HEADER_NAME_LENGTH && (
-          <AppText variant="heading" className="px-1">
-            {name}
-          </AppText>
+      <DataDetail query={query}>
+        {(project) => (
+          <ScreenScrollView refreshControl={refreshControl}>
+            <ProjectPhotoGrid project={project} />
+            {name.length > MAX_HEADER_NAME_LENGTH && (
+              <AppText variant="heading" className="px-1">
+                {name}
+              </AppText>
+            )}
+            <ProjectSections project={project} />
+          </ScreenScrollView>
         )}
-        <ProjectSections project={project} />
-      </ScreenScrollView>
+      </DataDetail>
     </Screen>
   );
 }

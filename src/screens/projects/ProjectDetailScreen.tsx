@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { useProject } from '@/api/projects';
+import { hasErrorCode } from '@/api/errors';
+import { useCachedProjectSummary, useProject } from '@/api/projects';
 import { DataDetail } from '@/components/data/DataDetail';
 import { MemberProjectDetail } from '@/components/projects/MemberProjectDetail';
 import { OwnProjectDetail } from '@/components/projects/OwnProjectDetail';
-import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>): ReactElement {
-  const query = useProject(route.params.projectId, route.params.ownerUsername);
-  const refreshControl = usePullToRefresh(query.refetch);
+  const { projectId, ownerUsername } = route.params;
+  const query = useProject(projectId, ownerUsername);
+  const listSummary = useCachedProjectSummary(projectId);
+  const ownSummary = query.data?.isOwn ? query.data : listSummary;
+
+  if (ownSummary && !hasErrorCode(query.error, 'not_found')) {
+    return <OwnProjectDetail summary={ownSummary} query={query} />;
+  }
   return (
     <DataDetail query={query} screenTitle="Project">
-      {(project) => {
-        const Detail = project.isOwn ? OwnProjectDetail : MemberProjectDetail;
-        return <Detail project={project} refreshControl={refreshControl} />;
-      }}
+      {(project) => <MemberProjectDetail project={project} onRefresh={query.refetch} />}
     </DataDetail>
   );
 }
