@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/api/client';
 
+import { parseWholeNumber } from './parseWholeNumber';
 import { PROJECT_STATUSES, type Project, type ProjectStatus } from './projects';
 import { countCharacters } from './text';
 
@@ -79,8 +80,8 @@ export function toFormValues(project: Project): ProjectFormValues {
 
 /** Returns NaN unless `text` is a whole number. Empty text is 0, and a percent sign is allowed. */
 export function parseProgress(text: string): number {
-  const digits = text.normalize('NFKC').replace('%', '').trim();
-  return /^\d*$/.test(digits) ? Number(digits) : NaN;
+  const digits = text.replace(/[%％]/, '').trim();
+  return digits === '' ? 0 : (parseWholeNumber(digits) ?? NaN);
 }
 
 export function toProjectFields(values: ProjectFormValues): ProjectFields {

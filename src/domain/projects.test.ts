@@ -58,6 +58,7 @@ describe('form rules', () => {
     ['10,000 characters of notes with CRLF', { notes: `${'🧶'.repeat(9_999)}\r\n` }],
     ['progress with spaces and a percent sign', { progress: ' 100 % ' }],
     ['full-width digits', { progress: '４２' }],
+    ['Arabic-Indic digits', { progress: '٤٢' }],
     ['completion on the start date', { completedAt: TODAY }],
   ])('accepts %s', (_title, values) => {
     expect(findInvalidFields(null, { ...validValues, ...values })).toEqual([]);

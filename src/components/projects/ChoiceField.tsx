@@ -5,6 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 
+/** More options than this are laid out in two columns. */
+const MAX_SINGLE_ROW_COUNT = 3;
+
 interface ChoiceFieldProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -18,6 +21,7 @@ export function ChoiceField<Value extends string>({
   value,
   onChange,
 }: ChoiceFieldProps<Value>): ReactElement {
+  const chipClassName = options.length > MAX_SINGLE_ROW_COUNT ? 'min-w-[45%] grow' : 'grow';
   return (
     <View role="radiogroup" aria-label={label} className="gap-0.5">
       <AppText variant="label" className="px-1">
@@ -25,13 +29,14 @@ export function ChoiceField<Value extends string>({
       </AppText>
       <ChipRow isWrapping>
         {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => option.value !== value && onChange(option.value)}
-          />
+          <View key={option.value} className={chipClassName}>
+            <Chip
+              role="radio"
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => option.value !== value && onChange(option.value)}
+            />
+          </View>
         ))}
       </ChipRow>
     </View>

@@ -1,41 +1,25 @@
-import BookOpenIcon from 'lucide-react-native/icons/book-open';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { FormTextField } from '@/components/common/FormTextField';
 import { toCalendarDate } from '@/domain/dates';
-import {
-  getPatternValues,
-  getStatusValues,
-  MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
-} from '@/domain/projectForm';
+import { getStatusValues, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/projectForm';
 import { PROJECT_STATUS_OPTIONS, type ProjectStatus } from '@/domain/projects';
-import type { ProjectForm } from '@/hooks/projects/useProjectForm';
 
 import { ChoiceField } from './ChoiceField';
 import { DateField } from './DateField';
-import { PatternPicker } from './PatternPicker';
-import { PickerField } from './PickerField';
+import { PatternFields, type PatternFieldsProps } from './PatternFields';
 import { ProgressField } from './ProgressField';
 
-export interface ProjectFormFieldsProps {
-  projectForm: ProjectForm;
-  /** Ravelry's name for a saved craft that is neither knitting nor crochet. */
-  otherCraftName?: string;
-}
-
-export function ProjectFormFields({
-  projectForm: { form, isNew, getDraft, setValues },
-  otherCraftName = 'Other',
-}: ProjectFormFieldsProps): ReactElement {
+/** Cast on starts with the pattern. Edit ends with it, since it rarely changes. */
+export function ProjectFormFields(props: PatternFieldsProps): ReactElement {
+  const { form, isNew, getDraft, setValues } = props.projectForm;
   const { control } = form;
   const { errors } = useFormState({ control });
-  const [craft, status, patternName, startedAt, completedAt] = useWatch({
+  const [status, startedAt, completedAt] = useWatch({
     control,
-    name: ['craft', 'status', 'patternName', 'startedAt', 'completedAt'],
+    name: ['status', 'startedAt', 'completedAt'],
   });
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   function selectStatus(nextStatus: ProjectStatus): void {
     const { baseValues, values } = getDraft();
@@ -52,24 +36,7 @@ export function ProjectFormFields({
         maxCharacterCount={MAX_NAME_LENGTH}
         returnKeyType="done"
       />
-      <PickerField
-        label="Pattern"
-        icon={BookOpenIcon}
-        value={patternName}
-        placeholder="Link a pattern (optional)"
-        onPress={() => setIsPickerVisible(true)}
-        onClear={() => setValues({ patternId: 0, patternName: '' })}
-      />
-      <ChoiceField
-        label="Craft"
-        options={[
-          { value: 'knitting', label: 'Knitting' },
-          { value: 'crochet', label: 'Crochet' },
-          { value: 'other', label: otherCraftName },
-        ]}
-        value={craft}
-        onChange={(value) => setValues({ craft: value })}
-      />
+      {isNew && <PatternFields {...props} />}
       <ChoiceField
         label="Status"
         options={PROJECT_STATUS_OPTIONS}
@@ -99,11 +66,7 @@ export function ProjectFormFields({
         maxCharacterCount={MAX_NOTES_LENGTH}
         multiline
       />
-      <PatternPicker
-        isVisible={isPickerVisible}
-        onSelect={(pattern) => setValues(getPatternValues(pattern, form.getValues(), isNew))}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {!isNew && <PatternFields {...props} />}
     </>
   );
 }

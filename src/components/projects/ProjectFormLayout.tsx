@@ -8,9 +8,10 @@ import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 
-import { ProjectFormFields, type ProjectFormFieldsProps } from './ProjectFormFields';
+import type { PatternFieldsProps } from './PatternFields';
+import { ProjectFormFields } from './ProjectFormFields';
 
-interface ProjectFormLayoutProps extends ProjectFormFieldsProps {
+interface ProjectFormLayoutProps extends PatternFieldsProps {
   title: string;
   actions: ReactNode;
 }

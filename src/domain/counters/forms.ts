@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { parseWholeNumber } from '../parseWholeNumber';
 import { countCharacters } from '../text';
 import { MAX_ROW } from './model';
-import { parseWholeNumber } from './parseWholeNumber';
 import type { Schedule } from './reminders';
 
 export const MAX_NAME_LENGTH = 40;

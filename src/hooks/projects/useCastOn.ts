@@ -63,7 +63,8 @@ export function useCastOn(params: RootStackParamList['CastOn']): CastOn {
     onSuccess: (project) => {
       isCreated.current = true;
       cacheSavedProject(scope, project);
-      if (params?.queueEntryId) removeQueueEntry(params.queueEntryId);
+      const hasQueuedPattern = !params?.patternId || params.patternId === project.patternId;
+      if (params?.queueEntryId && hasQueuedPattern) removeQueueEntry(params.queueEntryId);
       projectForm.finishEditing();
       haptics.play('success');
       if (!navigation.isFocused()) return;

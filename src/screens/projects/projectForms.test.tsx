@@ -1,17 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CONNECTION_FAILURE, failWith, NO_RESPONSE, renderApp } from '../../../test/app';
+import { fillField, pressButton } from '../../../test/app/interactions';
 import { createProject } from '../../../test/fixtures/projects';
 
 const PROJECT = createProject();
 const NOTES_LABEL = 'Notes (public on Ravelry)';
 
-const press = async (name) => {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-};
-const enterText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const waitForDetail = () => screen.findByRole('button', { name: 'Add photo' });
 const echoProject = ({ body }) => createProject(body);
 const getKeys = (app) =>
@@ -22,7 +17,7 @@ async function openCastOn(api = {}, params = undefined) {
     route: ['CastOn', params],
     api: { 'POST /projects': echoProject, 'GET /projects/{projectId}': PROJECT, ...api },
   });
-  await enterText('Name', 'Garden hat');
+  await fillField('Name', 'Garden hat');
   return app;
 }
 
@@ -48,12 +43,12 @@ describe('Cast on', () => {
   it('repeats the key after a restart during the request', async () => {
     const app = await openCastOn();
     app.api.once('POST /projects', NO_RESPONSE);
-    await press('Save');
+    await pressButton('Save');
     await waitFor(() => expect(getKeys(app)).toHaveLength(1));
 
     await app.restart();
     await app.navigate('CastOn');
-    await press('Save');
+    await pressButton('Save');
     await waitForDetail();
 
     const [expected, actual] = getKeys(app);
@@ -65,8 +60,8 @@ describe('Cast on', () => {
     app.api.once('POST /projects', failWith(502, 'upstream_unavailable'));
     app.api.once('POST /projects', failWith(409, 'outcome_unknown'));
 
-    await press('Save');
-    await press('Retry');
+    await pressButton('Save');
+    await pressButton('Retry');
     await waitForDetail();
 
     const actual = app.api.getCalls('POST /projects').map(({ query }) => query.get('resend'));
@@ -76,12 +71,12 @@ describe('Cast on', () => {
   it('applies later edits to the project that a lost response had created', async () => {
     const app = await openCastOn({ 'PATCH /projects/{projectId}': PROJECT });
     app.api.once('POST /projects', CONNECTION_FAILURE);
-    await press('Save');
+    await pressButton('Save');
     await screen.findByText('Needs connection');
     app.api.on('POST /projects', echoProject(app.api.getCalls('POST /projects')[0]));
 
-    await enterText('Name', 'Garden beret');
-    await press('Retry');
+    await fillField('Name', 'Garden beret');
+    await pressButton('Retry');
     await waitForDetail();
 
     const [{ body }] = app.api.getCalls('PATCH /projects/{projectId}');
@@ -92,7 +87,7 @@ describe('Cast on', () => {
     const app = await openCastOn();
     await app.setOffline(true);
 
-    await press('Save');
+    await pressButton('Save');
     await screen.findByText('Needs connection');
     await app.setOffline(false);
 
@@ -115,9 +110,19 @@ describe('Cast on', () => {
   it('removes the queue entry that it started from', async () => {
     const app = await openCastOn({}, { patternId: 7, patternName: 'Dusk', queueEntryId: 31 });
 
-    await press('Save');
+    await pressButton('Save');
 
     await waitFor(() => expect(app.api.getCalls('DELETE /queue/31')).toHaveLength(1));
+  });
+
+  it('keeps the queue entry if its pattern was unlinked', async () => {
+    const app = await openCastOn({}, { patternId: 7, patternName: 'Dusk', queueEntryId: 31 });
+    await pressButton('Clear Pattern');
+
+    await pressButton('Save');
+    await waitForDetail();
+
+    expect(app.api.getCalls('DELETE /queue/31')).toEqual([]);
   });
 });
 
@@ -130,8 +135,8 @@ describe('Edit', () => {
     });
     const app = await openEdit({}, project);
 
-    await press('Increase progress');
-    await press('Save');
+    await pressButton('Increase progress');
+    await pressButton('Save');
 
     await waitFor(() => expect(app.getRouteName()).not.toBe('EditProject'));
     const [{ body }] = app.api.getCalls('PATCH /projects/{projectId}');
@@ -145,10 +150,10 @@ describe('Edit', () => {
   it('refuses a finish date before the start date', async () => {
     await openEdit();
     fireEvent.press(await screen.findByRole('radio', { name: 'Finished' }));
-    await press(/^Finish date/);
+    await pressButton(/^Finish date/);
     fireEvent(screen.getByTestId('date-picker'), 'select', '2026-10-27');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(
       await screen.findByText('The finish date can’t be before the start date.'),
@@ -170,7 +175,7 @@ describe('Edit', () => {
 
   it('keeps a restored draft’s revision, so that a newer version conflicts', async () => {
     const app = await openEdit({ 'PATCH /projects/{projectId}': failWith(409, 'conflict') });
-    await enterText(NOTES_LABEL, 'Mine');
+    await fillField(NOTES_LABEL, 'Mine');
     app.api.on(
       'GET /projects/{projectId}',
       createProject({ notes: 'Newer', revision: 'revision-2' }),
@@ -178,7 +183,7 @@ describe('Edit', () => {
     await app.restart();
     await app.navigate('EditProject', { projectId: PROJECT.id });
 
-    await press('Save');
+    await pressButton('Save');
 
     await screen.findByRole('button', { name: 'Keep mine' });
     const [{ body }] = app.api.getCalls('PATCH /projects/{projectId}');
@@ -187,9 +192,9 @@ describe('Edit', () => {
 
   it('asks before discarding edits', async () => {
     await openEdit();
-    await enterText(NOTES_LABEL, 'Mine');
+    await fillField(NOTES_LABEL, 'Mine');
 
-    await press('Close');
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard changes?')).toBeVisible();
   });
