@@ -1,5 +1,6 @@
 import { CounterPage } from '../support/counterPage';
 import { expect, test } from '../support/fixtures';
+import { expectPdfPage } from '../support/library';
 
 test('100 rapid taps count 100 and survive an offline restart', async ({
   page,
@@ -20,4 +21,18 @@ test('100 rapid taps count 100 and survive an offline restart', async ({
   await restartApp();
   await counter.open();
   await expect(counter.row).toHaveText('100');
+});
+
+test('the counter and the PDF that its header opens share one count', async ({ page, signIn }) => {
+  const counter = new CounterPage(page);
+  await signIn();
+  await counter.open();
+  await counter.pressButton('Add a row');
+
+  await counter.pressButton('Pattern PDF');
+  await expectPdfPage(page, 1);
+  await counter.pressButton('Add a row');
+  await counter.pressButton('Back');
+
+  await expect(counter.row).toHaveText('2');
 });

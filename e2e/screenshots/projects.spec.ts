@@ -9,6 +9,7 @@ import {
 import { expect, test } from '../support/screenshotFixtures';
 
 const LIST_ROUTE = 'GET /projects/{username}/list.json';
+const GALLERY_ROUTE = 'GET /patterns/{id}/projects.json';
 const PROJECT_ROUTE = 'GET /projects/{username}/{id}.json';
 
 test('project list and detail', async ({ page, signIn, setOffline, captureScreen }) => {
@@ -29,6 +30,7 @@ test('project list and detail', async ({ page, signIn, setOffline, captureScreen
   await openProject(page, 'Night Ferry');
   await captureScreen('projects-detail-photos');
   await getButton(page, 'Photo 1').click();
+  await captureScreen('projects-photo-viewer');
   await getButton(page, 'Delete photo').click();
   await expect(page.getByText('Delete this photo?')).toBeVisible();
   await captureScreen('projects-delete-photo');
@@ -88,6 +90,8 @@ test('edit and conflict', async ({ page, ravelry, signIn, setOffline, captureScr
   await signIn('wren');
   await openProject(page, 'Winter socks');
   await getButton(page, 'Edit project').click();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await captureScreen('projects-edit');
   await page.getByRole('textbox', { name: 'Progress (%)' }).fill('120');
   await getButton(page, 'Save').click();
   await expect(page.getByText(/whole number/)).toBeVisible();
@@ -159,4 +163,40 @@ test('gallery and another member’s project', async ({ page, signIn, captureScr
   await firstProject.click();
   await expect(page.getByText('Completed', { exact: true })).toBeVisible();
   await captureScreen('projects-member-detail');
+});
+
+test('detail while loading and failed', async ({ page, ravelry, signIn, captureScreen }) => {
+  await signIn('wren');
+  await openProjectsTab(page);
+  await ravelry.injectFault({ route: PROJECT_ROUTE, status: 503 });
+  await getButton(page, /^Dusk shawl/).click();
+  await expect(getButton(page, 'Count rows')).toBeVisible();
+  await captureScreen('projects-detail-loading');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen('projects-detail-error');
+});
+
+test('gallery without photos', async ({ page, ravelry, signIn, setOffline, captureScreen }) => {
+  await signIn('wren');
+  await openProject(page, 'Winter socks');
+  await ravelry.injectFault({ route: GALLERY_ROUTE, status: 503 });
+  await getButton(page, 'Pattern, Harbor Socks').click();
+  await getButton(page, 'Projects').click();
+  await captureScreen('projects-gallery-loading');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen('projects-gallery-error');
+  await setOffline(true);
+  await getButton(page, 'Retry').first().click();
+  await expect(page.getByText(/isn’t saved on your phone/)).toBeVisible();
+  await captureScreen('projects-gallery-offline');
+
+  await page.route('**/patterns/*/projects?*', (route) =>
+    route.fulfill({
+      json: { projects: [], totalCount: 0 },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
+  await setOffline(false);
+  await expect(page.getByText('No project photos yet')).toBeVisible();
+  await captureScreen('projects-gallery-empty');
 });

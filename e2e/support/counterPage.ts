@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton, openProject } from './projects';
+
 /** Operates the row counter of the seeded project "Winter socks". */
 export class CounterPage {
   readonly row: Locator;
@@ -8,19 +10,14 @@ export class CounterPage {
     this.row = page.getByRole('slider');
   }
 
-  async openProject(): Promise<void> {
-    await this.page.getByRole('tab', { name: 'Projects' }).click();
-    await this.pressButton(/Winter socks/);
-  }
-
   async open(): Promise<void> {
-    await this.openProject();
+    await openProject(this.page, 'Winter socks');
     await this.pressButton(/^Count rows/);
     await expect(this.row).toBeVisible();
   }
 
   async pressButton(name: string | RegExp): Promise<void> {
-    await this.page.getByRole('button', { name, exact: true }).click();
+    await getButton(this.page, name).click();
   }
 
   async fillFields(valuesByLabel: Record<string, string>): Promise<void> {

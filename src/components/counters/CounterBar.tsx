@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
-import { formatRepeatPosition } from '@/domain/counters/labels';
+import { formatCurrentRow, formatRepeatPosition } from '@/domain/counters/labels';
 import { listDueOccurrences } from '@/domain/counters/reminders';
 import { useCounterActions } from '@/hooks/counters/useCounterActions';
 import { useKeepScreenOn } from '@/hooks/counters/useKeepScreenOn';
@@ -33,7 +33,7 @@ export function CounterBar({ projectId, reminderOffset = 8 }: CounterBarProps): 
   const actions = useCounterActions(projectId);
   useKeepScreenOn();
 
-  const { name, count, targetRow, repeats } = counter;
+  const { name, count, repeats } = counter;
   const reminderTexts = listDueOccurrences(counter).map(({ reminder }) => reminder.text);
   const repeatTexts = repeats.map((repeat) => formatRepeatPosition(repeat, count));
 
@@ -77,7 +77,7 @@ export function CounterBar({ projectId, reminderOffset = 8 }: CounterBarProps): 
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
-            {targetRow === null ? `Row ${count.row}` : `Row ${count.row} of ${targetRow}`}
+            {formatCurrentRow(counter)}
           </AppText>
           <AppText
             variant="caption"

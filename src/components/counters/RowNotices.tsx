@@ -7,10 +7,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { formatOccurrenceNumber } from '@/domain/counters/labels';
+import { formatOccurrenceNumber, formatUpcomingOccurrence } from '@/domain/counters/labels';
 import type { Counter } from '@/domain/counters/model';
 import { findUpcomingOccurrence, listDueOccurrences } from '@/domain/counters/reminders';
-import { formatCount } from '@/domain/text';
 import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
 
 const MAX_VISIBLE_REMINDERS = 3;
@@ -72,7 +71,7 @@ export function RowNotices({ counter }: { counter: Counter }): ReactElement {
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className="shrink"
           >
-            {`In ${formatCount(upcoming.row - counter.count.row, 'row')}: ${upcoming.reminder.text}`}
+            {formatUpcomingOccurrence(upcoming, counter.count.row)}
           </AppText>
         </View>
       )}

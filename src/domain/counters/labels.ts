@@ -67,11 +67,25 @@ export function formatOccurrenceNumber({ reminder, occurrenceNumber }: Occurrenc
     : `${occurrenceNumber} of ${occurrenceCount}`;
 }
 
+/** Returns "In 3 rows: Decrease", or "Next row: Decrease". */
+export function formatUpcomingOccurrence(
+  { reminder, row }: Occurrence,
+  currentRow: number,
+): string {
+  const distance = row - currentRow;
+  return `${distance === 1 ? 'Next row' : `In ${formatCount(distance, 'row')}`}: ${reminder.text}`;
+}
+
+/** Returns "Row 42 of 60", or "Row 42" without a target. */
+export function formatCurrentRow({ count, targetRow }: Counter): string {
+  return targetRow === null ? `Row ${count.row}` : `Row ${count.row} of ${targetRow}`;
+}
+
 /** Returns what a screen reader speaks: the row, then its reminders, the target and the repeats. */
 export function formatAnnouncement(counter: Counter): string {
   const { count, targetRow, repeats } = counter;
   return [
-    targetRow === null ? `Row ${count.row}` : `Row ${count.row} of ${targetRow}`,
+    formatCurrentRow(counter),
     ...listDueOccurrences(counter).map(({ reminder }) => reminder.text),
     ...(count.row === targetRow ? ['Target reached'] : []),
     ...repeats.map((repeat) => `${repeat.name}: ${formatRepeatPosition(repeat, count)}`),

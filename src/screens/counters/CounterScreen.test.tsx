@@ -1,4 +1,5 @@
 import { renderApp } from '../../../test/app';
+import { fillField, pressButton } from '../../../test/app/interactions';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
@@ -23,14 +24,6 @@ async function renderCounter() {
   const app = await renderApp({ route: ROUTE });
   act(() => activateCounter(PROJECT_ID, LEG));
   return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function expectRow(counterName, row) {
@@ -87,6 +80,11 @@ test('the time of the last tap is shown', async () => {
   await renderCounter();
   await pressButton('Add a row');
   expect(screen.getByText(/^Row added just now · \d/)).toBeOnTheScreen();
+});
+
+test('the reminder of the next row is shown ahead', async () => {
+  await renderCounter();
+  expect(screen.getByText('Next row: Decrease')).toBeOnTheScreen();
 });
 
 test('a cancelled reset keeps the row', async () => {

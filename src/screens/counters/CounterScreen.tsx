@@ -32,7 +32,6 @@ export function CounterScreen({ navigation, route }: RootScreenProps<'Counter'>)
                 label="Reminders"
                 onPress={() => navigation.navigate('Reminders', { projectId })}
               />
-
               <IconButton
                 icon={FileTextIcon}
                 label="Pattern PDF"
