@@ -1,6 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useSessionStatus } from '@/api/sessionContext';
 import { ModalSuspensionContext } from '@/components/common/modalSuspension';
@@ -32,7 +32,7 @@ export function RootNavigator(): ReactElement {
     <>
       {APP_AREAS.map(({ LaunchEffects }, index) => LaunchEffects && <LaunchEffects key={index} />)}
       {isReady && (
-        <View style={{ flex: 1, display: isSignedIn ? 'flex' : 'none' }}>
+        <View style={[StyleSheet.absoluteFill, { display: isSignedIn ? 'flex' : 'none' }]}>
           <AccountProvider>
             <ModalSuspensionContext value={!isSignedIn}>
               <SignedInNavigator />

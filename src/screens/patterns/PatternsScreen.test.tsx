@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/app';
+import { NO_RESPONSE, renderApp } from '../../../test/app';
 import {
   createPatternDetail,
   createPatternPage,
@@ -147,6 +147,15 @@ describe('results', () => {
     await press('lace hat');
 
     expect(getSearchBox()).toHaveDisplayValue('lace hat');
+  });
+
+  test('an open sheet does not cover the screen of an incoming link', async () => {
+    const app = await renderPatterns({ 'GET /links/permalink': NO_RESPONSE });
+    await press('Sort');
+
+    await act(async () => app.services.incomingLinks.push('ravelry.com/patterns/library/scarf'));
+
+    expect(screen.queryByText('Sort by', { includeHiddenElements: true })).toBeNull();
   });
 
   test('a pasted Ravelry link is opened instead of searched', async () => {
