@@ -7,7 +7,7 @@ import { createQueryCacheStorage } from '@/storage/queryCacheStorage';
 
 import { createApiClient, type ApiClient } from './client';
 import { createEventSocket, type EventSocket } from './eventSocket';
-import { createQueryClient } from './queryClient';
+import { createQueryClient, type ServerErrorHandler } from './queryClient';
 import { persistQueries } from './queryPersistence';
 import type { Account, Credentials } from './sessionManager';
 
@@ -25,7 +25,7 @@ export function openAccountScope(
   services: Services,
   account: Account,
   credentials: Credentials,
-  onServerError: (error: Error, retry: () => void) => void,
+  onServerError: ServerErrorHandler,
 ): AccountScope {
   activateAccount(account.userId);
   const api = createApiClient(services, credentials.authorize);

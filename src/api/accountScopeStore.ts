@@ -5,6 +5,7 @@ import type { Services } from '@/services';
 import { purgeQueryCache } from '@/storage/queryCacheStorage';
 
 import { openAccountScope, type AccountScope } from './accountScope';
+import type { ServerErrorHandler } from './queryClient';
 import type { SessionManager, SessionState } from './sessionManager';
 
 export const useAccountScopeStore = create<{ scope: AccountScope | null }>()(() => ({
@@ -20,7 +21,7 @@ function closeScope(): void {
 export function syncAccountScope(
   services: Services,
   sessionManager: SessionManager,
-  onServerError: (error: Error, retry: () => void) => void,
+  onServerError: ServerErrorHandler,
 ): () => void {
   function applySession({ status, account }: SessionState): void {
     const { scope } = useAccountScopeStore.getState();

@@ -15,7 +15,7 @@ const YEAR_MS = 365 * 24 * 3_600_000;
 
 function launchClient(userId = 1) {
   activateAccount(userId);
-  const client = createQueryClient(jest.fn());
+  const client = createQueryClient(() => jest.fn());
   persistQueries(client, createQueryCacheStorage(userId));
   return client;
 }
@@ -118,7 +118,7 @@ describe('the persisted cache', () => {
 
 describe('the retry rule', () => {
   function observeFailingQuery(error, meta) {
-    const onServerError = jest.fn();
+    const onServerError = jest.fn(() => jest.fn());
     const queryFn = jest.fn().mockRejectedValue(error);
     const client = createQueryClient(onServerError);
     new QueryObserver(client, { queryKey: ['hat'], queryFn, meta }).subscribe(() => {});

@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { isRetryableError, isServerError } from './errors';
 
@@ -35,15 +35,32 @@ export function refetchFailedQueries(queryClient: QueryClient): void {
   );
 }
 
+/** Presents `error`, and returns a function that removes it. */
+export type ServerErrorHandler = (error: Error, retry: () => void) => () => void;
+
+/** Calls `dismiss` when the query is fetched again or loses its screen, or the network changes. */
+function dismissWhenObsolete(queryCache: QueryCache, queryHash: string, dismiss: () => void): void {
+  const unsubscribeFromNetwork = onlineManager.subscribe(finish);
+  const unsubscribeFromCache = queryCache.subscribe(({ query }) => {
+    if (query.queryHash !== queryHash) return;
+    if (query.state.fetchStatus !== 'idle' || !query.isActive()) finish();
+  });
+
+  function finish(): void {
+    unsubscribeFromNetwork();
+    unsubscribeFromCache();
+    dismiss();
+  }
+}
+
 /** `onServerError` is called when a query that a screen observes has exhausted its retry. */
-export function createQueryClient(
-  onServerError: (error: Error, retry: () => void) => void,
-): QueryClient {
+export function createQueryClient(onServerError: ServerErrorHandler): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       onError: (error, query) => {
         if (isServerError(error) && query.isActive() && !query.meta?.isSilent) {
-          onServerError(error, () => refetchFailedQueries(queryClient));
+          const dismiss = onServerError(error, () => refetchFailedQueries(queryClient));
+          dismissWhenObsolete(queryClient.getQueryCache(), query.queryHash, dismiss);
         }
       },
     }),

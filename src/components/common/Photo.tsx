@@ -1,7 +1,8 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
 import VolleyballIcon from 'lucide-react-native/icons/volleyball';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { mergeClassNames } from '@/styles/mergeClassNames';
@@ -20,7 +21,10 @@ interface PhotoProps
   placeholderIcon?: LucideIcon;
 }
 
-/** A cached image that fills its box, with a placeholder when it is missing or fails to load. */
+/**
+ * A cached image that fills its box, with a placeholder when it is missing or fails to load. A
+ * failed image is requested again when the network returns.
+ */
 export function Photo({
   uri,
   previewUri,
@@ -33,6 +37,11 @@ export function Photo({
 }: PhotoProps): ReactElement {
   // Failures are tracked by URI because list cells are recycled with their state.
   const [failedUris, setFailedUris] = useState<string[]>([]);
+  const hasFailed = failedUris.length > 0;
+  useEffect(() => {
+    if (hasFailed) return onlineManager.subscribe((isOnline) => isOnline && setFailedUris([]));
+  }, [hasFailed]);
+
   const visibleUri = [uri, previewUri].find(
     (candidate) => candidate && !failedUris.includes(candidate),
   );

@@ -12,8 +12,8 @@ import { Icon } from './Icon';
 import type { ToastOptions } from './showToast';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and the bottom action bar. */
-const BOTTOM_OFFSET = 88;
+/** Clears the bottom action bar, and the tab bar with an ad above it. */
+const BOTTOM_OFFSET = 124;
 const ANIMATION_DURATION_MS = 180;
 
 const toneIcons = { info: InfoIcon, success: CircleCheckIcon, error: CircleAlertIcon };

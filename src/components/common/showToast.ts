@@ -10,12 +10,21 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-/** Shows a toast in `ToastHost`, replacing the current one, and announces it to screen readers. */
-export function showToast(options: ToastOptions): void {
+let latestToast: ToastOptions | undefined;
+
+/**
+ * Shows a toast in `ToastHost`, replacing the current one, and announces it to screen readers.
+ * Returns a function that hides it, unless another toast has replaced it.
+ */
+export function showToast(options: ToastOptions): () => void {
+  latestToast = options;
   Toast.show({
     type: 'app',
     props: options,
     visibilityTime: options.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(options.message);
+  return () => {
+    if (latestToast === options) Toast.hide();
+  };
 }

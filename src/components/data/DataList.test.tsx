@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { CONNECTION_FAILURE, failWith, NO_RESPONSE, renderApp } from '../../../test/app';
 
@@ -56,6 +57,23 @@ describe('DataList', () => {
     await app.user.press(screen.getByRole('button', { name: 'Retry' }));
 
     expect(await screen.findByText('Cowl')).toBeVisible();
+  });
+
+  it.each([
+    [
+      'the list is retried',
+      (app) => app.user.press(screen.getAllByRole('button', { name: 'Retry' })[0]),
+    ],
+    ['the device goes offline', (app) => app.setOffline(true)],
+  ])('hides the error toast when %s', async (_name, resolveError) => {
+    const app = await renderList(failWith(503, 'upstream_unavailable'));
+    await waitFor(() => expect(screen.getAllByText(/Ravelry isn’t responding/)).toHaveLength(2));
+    app.api.on('GET /rows', NO_RESPONSE);
+    const hideToast = jest.spyOn(Toast, 'hide').mockClear();
+
+    await resolveError(app);
+
+    expect(hideToast).toHaveBeenCalledTimes(1);
   });
 
   it('loads when the network returns', async () => {

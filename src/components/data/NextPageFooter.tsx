@@ -6,6 +6,8 @@ import { Button } from '@/components/common/Button';
 import { LoadingIndicator } from '@/components/common/LoadingIndicator';
 import type { NextPage } from '@/hooks/common/useNextPage';
 
+import { ensureOnline } from './ensureOnline';
+
 const FAILURE_MESSAGES = { offline: 'Connect to see more.', failed: 'Couldn’t load more.' };
 
 export function NextPageFooter({
@@ -23,7 +25,7 @@ export function NextPageFooter({
         variant="secondary"
         size="small"
         label={status === 'available' ? 'Load more' : 'Retry'}
-        onPress={loadPage}
+        onPress={() => ensureOnline() && loadPage()}
       />
     </View>
   );

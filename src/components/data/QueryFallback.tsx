@@ -5,6 +5,8 @@ import { getLoadStatus, type QueryState } from '@/api/queryState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Skeleton, type SkeletonShape } from '@/components/common/Skeleton';
 
+import { ensureOnline } from './ensureOnline';
+
 interface QueryFallbackProps {
   query: QueryState;
   skeleton: SkeletonShape | ReactElement;
@@ -24,7 +26,7 @@ export function QueryFallback({ query, skeleton, className }: QueryFallbackProps
             ? 'This isn’t saved on your phone yet. It will load when you’re back online.'
             : getErrorMessage(query.error)
         }
-        onRetry={() => void query.refetch()}
+        onRetry={() => ensureOnline() && void query.refetch()}
         className={className}
       />
     );

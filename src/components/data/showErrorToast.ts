@@ -1,8 +1,9 @@
 import { getErrorMessage } from '@/api/errors';
 import { showToast } from '@/components/common/showToast';
 
-export function showErrorToast(error: unknown, onRetry?: () => void): void {
-  showToast({
+/** Returns a function that hides the toast. */
+export function showErrorToast(error: unknown, onRetry?: () => void): () => void {
+  return showToast({
     message: getErrorMessage(error),
     tone: 'error',
     action: onRetry && { label: 'Retry', onPress: onRetry },

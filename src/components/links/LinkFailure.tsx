@@ -8,6 +8,7 @@ import { getLoadStatus, type QueryState } from '@/api/queryState';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { ensureOnline } from '@/components/data/ensureOnline';
 import { useOpenInBrowser } from '@/hooks/links/useOpenInBrowser';
 
 interface LinkFailureProps {
@@ -27,7 +28,11 @@ export function LinkFailure({ query, url, notFoundMessage }: LinkFailureProps): 
       icon={isOffline ? CloudOffIcon : UnlinkIcon}
       title={isOffline ? 'Needs connection' : 'Couldn’t open this link'}
       message={isOffline ? 'This link will open when you’re back online.' : errorMessage}
-      action={isNotFound ? undefined : { label: 'Retry', onPress: () => void query.refetch() }}
+      action={
+        isNotFound
+          ? undefined
+          : { label: 'Retry', onPress: () => ensureOnline() && void query.refetch() }
+      }
     >
       <Button
         variant={isNotFound ? 'secondary' : 'text'}

@@ -1,9 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { ApiError } from '@/api/errors';
-import { showErrorToast } from '@/components/data/showErrorToast';
+import { ensureOnline } from '@/components/data/ensureOnline';
 import { useThemeColors } from '@/styles/theme';
 
 /** Returns a `refreshControl` that is active only during a pull, not a background refetch. */
@@ -14,7 +12,7 @@ export function usePullToRefresh(
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function handleRefresh(): void {
-    if (!onlineManager.isOnline()) return showErrorToast(new ApiError('network_error'));
+    if (!ensureOnline()) return;
     setIsRefreshing(true);
     void refresh?.().finally(() => setIsRefreshing(false));
   }
