@@ -77,3 +77,14 @@ test('"Fits my stash" lists only patterns that the stash covers', async ({ page,
   await expect(getPatternRows(page).first()).toBeVisible();
   await expect(getPatternRows(page).filter({ hasNotText: 'In your stash' })).toHaveCount(0);
 });
+
+test('"In my library" lists nothing for a member with an empty library', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('newbie');
+
+  await page.getByRole('checkbox', { name: 'In my library' }).click();
+
+  await expect(page.getByText('No patterns match; remove a filter.')).toBeVisible();
+});

@@ -79,6 +79,12 @@ test('search and filters', async ({ page, signIn, captureScreen }) => {
   await searchPatterns(page, 'pullover');
   await waitForResults(page);
   await captureScreen('patterns-fits-stash');
+
+  await page.getByRole('checkbox', { name: 'Fits my stash' }).click();
+  await pressButton(page, 'Clear search');
+  await page.getByRole('checkbox', { name: 'In my library' }).click();
+  await page.getByText(/^\d{1,2} patterns/).waitFor();
+  await captureScreen('patterns-in-library');
 });
 
 test('pattern detail', async ({ page, signIn, captureScreen }) => {

@@ -94,7 +94,9 @@ test('yarn search and detail', async ({ page, signIn, captureScreen }) => {
   await captureScreen('yarn-filters-company');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Show results' }).click();
+  const response = page.waitForResponse(/query=qiviut/);
   await page.getByRole('searchbox', { name: 'Search yarns' }).fill('qiviut');
+  await response;
   await expect(page.getByText('No yarns match; remove a filter.')).toBeVisible();
   await captureScreen('yarn-search-empty');
 });
@@ -129,4 +131,33 @@ test('empty stash and links', async ({ page, signIn, ravelry, captureScreen, set
   await getRow(page, 'Heritage Mill Ends').click();
   await expect(page.getByRole('button', { name: 'View on Ravelry' })).toBeVisible();
   await captureScreen('yarn-detail-sparse');
+});
+
+test('loading and server errors', async ({ page, signIn, ravelry, captureScreen }) => {
+  const skeleton = page.getByRole('progressbar', { name: 'Loading' });
+  const errorHeading = page.getByRole('heading', { name: 'That didn’t load' });
+  await ravelry.injectFault({ route: '', status: 500 });
+  await signIn('wren');
+  await openYarnsTab(page);
+  await expect(errorHeading).toBeVisible();
+  await captureScreen('stash-error');
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await expect(errorHeading).toBeVisible();
+  await captureScreen('yarn-search-error');
+
+  await ravelry.clearFaults();
+  await ravelry.injectFault({ route: 'GET /yarns/search.json', hang: true, count: 1 });
+  await page.getByRole('button', { name: 'Retry' }).first().click();
+  await expect(skeleton).toBeVisible();
+  await captureScreen('yarn-search-loading');
+
+  await ravelry.injectFault({ route: 'GET /yarns/{id}.json', status: 500 });
+  await ravelry.injectFault({ route: 'GET /patterns/search.json', status: 500 });
+  await page.getByRole('searchbox', { name: 'Search yarns' }).fill('brook merino');
+  await getRow(page, 'Brook Merino').click();
+  await page.getByText('Ideas couldn’t be loaded.').scrollIntoViewIfNeeded();
+  await captureScreen('yarn-detail-error');
+  await page.getByRole('button', { name: 'Pattern ideas' }).click();
+  await expect(errorHeading).toBeVisible();
+  await captureScreen('pattern-ideas-error');
 });

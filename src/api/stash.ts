@@ -138,6 +138,11 @@ export function useAllocationCheck(
   });
 }
 
+/** False once the check has failed or is offline, so that its result cannot be waited for. */
+export function isAllocationCheckPending(check: UseQueryResult<null>): boolean {
+  return !check.isError && !check.isPaused;
+}
+
 /** Returns a function that reloads the stash and the allocations that mounted screens check. */
 export function useRefreshStash(): () => Promise<void> {
   const queryClient = useQueryClient();

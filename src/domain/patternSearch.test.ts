@@ -66,7 +66,7 @@ describe('pattern text', () => {
   });
 
   test('a row gauge names its length', () => {
-    expect(formatRowGauge({ stitches: 22, rows: 30, inches: 4 })).toBe('30 rows = 4 in');
+    expect(formatRowGauge({ stitches: 22, rows: 30, inches: 4 })).toBe('30\u00a0rows = 4\u00a0in');
   });
 
   test('machine knitting is the project craft "other"', () => {

@@ -1,5 +1,7 @@
 import type { Schemas } from '@/api/client';
 
+import { formatCount } from './text';
+
 type PatternSummary = Schemas['PatternSummary'];
 
 const priceFormatsByCurrency = new Map<string, Intl.NumberFormat>();
@@ -26,11 +28,15 @@ export function formatPrice({ isFree, price }: Pick<PatternSummary, 'isFree' | '
 }
 
 export function formatStitchGauge({ stitches, inches }: Schemas['Gauge']): string {
-  return `${stitches} sts = ${inches} in`;
+  return `${stitches}\u00a0sts = ${inches}\u00a0in`;
 }
 
 export function formatRowGauge({ rows, inches }: Schemas['Gauge']): string | null {
-  return rows === null ? null : `${rows} rows = ${inches} in`;
+  return rows === null ? null : `${rows}\u00a0rows = ${inches}\u00a0in`;
+}
+
+export function formatRating(rating: number | null, voteCount: number): string | null {
+  return rating === null ? null : `${rating.toFixed(1)} · ${formatCount(voteCount, 'vote')}`;
 }
 
 /** `difficulty` is the members' average, from 1 to 10. */

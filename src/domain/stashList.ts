@@ -27,6 +27,8 @@ export interface StashTotals {
   availableYards: number;
   /** The entries whose yardage is unknown, and therefore absent from `availableYards`. */
   unknownYardageCount: number;
+  /** True if `availableYards` includes an entry whose allocations are not known. */
+  isUpperBound: boolean;
 }
 
 type SortKey = string | number | null | undefined;
@@ -118,6 +120,7 @@ export function getStashTotals(items: readonly StashItem[]): StashTotals {
     entryCount: items.length,
     availableYards: items.reduce((sum, item) => sum + (item.availableYards ?? 0), 0),
     unknownYardageCount: items.filter((item) => item.availableYards === null).length,
+    isUpperBound: items.some((item) => item.availableYards !== null && item.isAllocated === null),
   };
 }
 
@@ -125,4 +128,15 @@ export function getStashTotals(items: readonly StashItem[]): StashTotals {
 export function getAllocatedYards({ totalYards, availableYards }: StashItem): number | null {
   if (totalYards === null || availableYards === null) return null;
   return totalYards > availableYards ? totalYards - availableYards : null;
+}
+
+export function listNewestThumbUrls(
+  entries: readonly Schemas['StashEntry'][],
+  maxCount: number,
+): string[] {
+  const urls = entries
+    .map(({ thumbUrl, addedAt }) => ({ thumbUrl, addedTime: addedAt ? Date.parse(addedAt) : 0 }))
+    .sort((first, second) => second.addedTime - first.addedTime)
+    .flatMap(({ thumbUrl }) => thumbUrl ?? []);
+  return Array.from(new Set(urls)).slice(0, maxCount);
 }

@@ -44,6 +44,7 @@ beforeEach(() => {
   cacheStorage.clearAll();
   activateAccount(null);
   installSocketStub();
+  jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 

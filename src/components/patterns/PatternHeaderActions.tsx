@@ -1,11 +1,9 @@
-import Share2Icon from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/client';
-import { IconButton } from '@/components/common/IconButton';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { QueueButton } from '@/components/library/QueueButton';
-import { useServices } from '@/services';
+import { ShareLinkButton } from '@/components/links/ShareLinkButton';
 
 interface PatternHeaderActionsProps {
   pattern: Schemas['PatternSummary'];
@@ -19,18 +17,9 @@ export function PatternHeaderActions({
   ravelryUrl,
   variant,
 }: PatternHeaderActionsProps): ReactElement {
-  const { sharing, crashReporter } = useServices();
   return (
     <>
-      {ravelryUrl ? (
-        <IconButton
-          icon={Share2Icon}
-          iconSize={22}
-          label="Share"
-          variant={variant}
-          onPress={() => void sharing.shareText(ravelryUrl).catch(crashReporter.reportError)}
-        />
-      ) : null}
+      <ShareLinkButton url={ravelryUrl} variant={variant} />
       <QueueButton patternId={pattern.id} variant={variant} />
       <FavoriteButton
         kind="pattern"

@@ -79,7 +79,7 @@ export const PatternSearchBody = memo(function PatternSearchBody({
 
   if (isQueryTooLong(query)) return <QueryTooLong />;
 
-  if (isStashOnly && Object.keys(stash.limits).length === 0) {
+  if (isStashOnly && Object.keys(stash.searchLimits).length === 0) {
     return (
       <DataDetail query={stash.query} skeleton="row">
         {() => <NoUsableStash />}
@@ -94,7 +94,7 @@ export const PatternSearchBody = memo(function PatternSearchBody({
         filters: selection,
         sort,
         isInLibrary,
-        yardageLimits: isStashOnly ? stash.limits : undefined,
+        yardageLimits: isStashOnly ? stash.searchLimits : undefined,
         includesSmallerSizes,
       }}
       layout={layout}

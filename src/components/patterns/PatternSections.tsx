@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/client';
 import type { QueryState } from '@/api/queryState';
-import { QueryFallback } from '@/components/data/QueryFallback';
+import { RecordFallback } from '@/components/data/RecordFallback';
 import { ProjectStrip } from '@/components/projects/ProjectStrip';
 
 import { PatternAboutSection } from './PatternAboutSection';
@@ -21,11 +21,7 @@ export function PatternSections({ pattern, query }: PatternSectionsProps): React
       <YarnNeededSection pattern={pattern} detail={query.data} />
       <StashMatchSection pattern={pattern} />
       <ProjectStrip patternId={pattern.id} />
-      {query.data ? (
-        <PatternAboutSection detail={query.data} />
-      ) : (
-        <QueryFallback query={query} skeleton="text" className="px-0" />
-      )}
+      {query.data ? <PatternAboutSection detail={query.data} /> : <RecordFallback query={query} />}
     </>
   );
 }

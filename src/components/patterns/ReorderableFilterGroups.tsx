@@ -17,6 +17,8 @@ import { CARD_GAP, PAGE_MARGIN } from '@/styles/layout';
 const DRAG_HOLD_DELAY_MS = 150;
 /** Exceeds Android's touch slop; a smaller distance lets the drag gesture claim scrolls. */
 const DRAG_ACTIVATION_DISTANCE = 20;
+/** Reanimated 4 ignores the list's rest thresholds, and the list is locked until a drop settles. */
+const DROP_ANIMATION_CONFIG = { energyThreshold: 1e-4 };
 
 interface ReorderableFilterGroupsProps {
   groups: FilterGroup[];
@@ -72,6 +74,7 @@ export function ReorderableFilterGroups({
         keyExtractor={({ key }) => key}
         renderItem={renderGroup}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
+        animationConfig={DROP_ANIMATION_CONFIG}
         containerStyle={{ flex: 1 }}
         keyboardShouldPersistTaps="handled"
         onDragBegin={() => haptics.play('light')}

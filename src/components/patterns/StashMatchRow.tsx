@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Badge } from '@/components/common/Badge';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { joinFacts } from '@/domain/patternText';
 import type { StashItem } from '@/domain/stashAllocation';
 import type { StashMatch, SupplyFit } from '@/domain/stashFit';
 import { describeStashMatch } from '@/domain/yarnNeededText';
@@ -13,7 +14,7 @@ import { YarnThumbRow } from './YarnThumbRow';
 
 interface StashMatchRowProps {
   match: StashMatch<StashItem>;
-  /** While true, a fit whose allocation is not known yet is not announced as one. */
+  /** False if an unknown allocation will stay unknown. */
   isCheckingAllocations: boolean;
 }
 
@@ -32,10 +33,14 @@ export function StashMatchRow({ match, isCheckingAllocations }: StashMatchRowPro
   const navigation = useNavigation();
   const lengthFormat = useLengthFormat();
   const { supply, fit } = match;
-  const isUnconfirmed =
-    isCheckingAllocations && fit.status === 'fits' && supply.isAllocated === null;
-  const badgeProps = isUnconfirmed ? { label: 'Checking…' } : getBadgeProps(fit, lengthFormat);
-  const description = describeStashMatch(match, lengthFormat.format);
+  const isUnconfirmed = fit.status === 'fits' && supply.isAllocated === null;
+  const badgeProps = isUnconfirmed
+    ? { label: isCheckingAllocations ? 'Checking…' : 'Enough if unused' }
+    : getBadgeProps(fit, lengthFormat);
+  const description = joinFacts([
+    describeStashMatch(match, lengthFormat.format),
+    isUnconfirmed && !isCheckingAllocations && 'couldn’t check whether a project uses it',
+  ]);
   const availableYards = supply.availableYards ?? 0;
   const missingYards = fit.status === 'short' ? fit.missingYards : 0;
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/client';
 import { getLoadStatus } from '@/api/queryState';
-import { useAllocationCheck } from '@/api/stash';
+import { isAllocationCheckPending, useAllocationCheck } from '@/api/stash';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -24,7 +24,7 @@ function StashMatchList({ pattern }: StashMatchSectionProps): ReactElement {
   const navigation = useNavigation();
   const { query, matches } = useStashMatches(pattern);
   const bestMatches = matches?.slice(0, MAX_VISIBLE_MATCH_COUNT) ?? [];
-  const { isFetching } = useAllocationCheck(bestMatches.map(({ supply }) => supply.id));
+  const allocationCheck = useAllocationCheck(bestMatches.map(({ supply }) => supply.id));
 
   if (!pattern.weight) {
     return (
@@ -54,17 +54,15 @@ function StashMatchList({ pattern }: StashMatchSectionProps): ReactElement {
     );
   }
 
-  const hasUncheckedMatch = bestMatches.some(({ supply }) => supply.isAllocated === null);
   return (
     <>
       {bestMatches.map((match) => (
-        <StashMatchRow key={match.supply.id} match={match} isCheckingAllocations={isFetching} />
+        <StashMatchRow
+          key={match.supply.id}
+          match={match}
+          isCheckingAllocations={isAllocationCheckPending(allocationCheck)}
+        />
       ))}
-      {hasUncheckedMatch && !isFetching && (
-        <AppText variant="caption">
-          Couldn’t check whether a project already uses this yarn.
-        </AppText>
-      )}
       {matches.length > bestMatches.length && (
         <Button
           variant="secondary"

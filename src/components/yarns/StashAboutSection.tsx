@@ -4,15 +4,13 @@ import { memo, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/client';
 import { Card } from '@/components/common/Card';
-import { FactGrid } from '@/components/common/FactGrid';
+import { FactSection } from '@/components/common/FactSection';
 import { ListRow } from '@/components/common/ListRow';
-import { MarkdownView } from '@/components/common/markdown/MarkdownView';
-import { SectionTitle } from '@/components/common/SectionTitle';
+import { NotesSection } from '@/components/links/NotesSection';
 import { ViewOnRavelryButton } from '@/components/links/ViewOnRavelryButton';
 import { formatCalendarDate, toCalendarDate } from '@/domain/dates';
 import { formatFibers } from '@/domain/yarns';
 import { useLengthFormat } from '@/hooks/common/useLengthFormat';
-import { useOpenLink } from '@/hooks/links/useOpenLink';
 
 /** What only the entry's own record has. Memoized, as notes can be long. */
 export const StashAboutSection = memo(function StashAboutSection({
@@ -21,7 +19,6 @@ export const StashAboutSection = memo(function StashAboutSection({
   detail: Schemas['StashDetail'];
 }): ReactElement {
   const navigation = useNavigation();
-  const openLink = useOpenLink();
   const { format } = useLengthFormat();
   const { yarnId, addedAt } = detail.entry;
   const { yardsPerSkein } = detail;
@@ -36,28 +33,8 @@ export const StashAboutSection = memo(function StashAboutSection({
 
   return (
     <>
-      {facts.some(({ value }) => value) && (
-        <>
-          <SectionTitle title="Details" />
-          <Card>
-            <FactGrid facts={facts} />
-          </Card>
-        </>
-      )}
-      {detail.notes.trim() !== '' && (
-        <>
-          <SectionTitle title="Notes" />
-          <Card>
-            <MarkdownView
-              source={detail.notes}
-              onLinkPress={openLink}
-              onImagePress={(url) =>
-                navigation.navigate('PhotoViewer', { photos: [{ url }], initialIndex: 0 })
-              }
-            />
-          </Card>
-        </>
-      )}
+      <FactSection facts={facts} />
+      <NotesSection title="Notes" notes={detail.notes} />
       {yarnId !== null && (
         <Card className="py-1">
           <ListRow

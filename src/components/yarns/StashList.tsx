@@ -29,7 +29,7 @@ function renderItem(item: StashItem): ReactElement {
 
 function StashSummary({ items, query }: Pick<StashListState, 'items' | 'query'>): ReactElement {
   const { format } = useLengthFormat();
-  const { entryCount, availableYards, unknownYardageCount } = useMemo(
+  const { entryCount, availableYards, unknownYardageCount, isUpperBound } = useMemo(
     () => getStashTotals(items),
     [items],
   );
@@ -38,7 +38,8 @@ function StashSummary({ items, query }: Pick<StashListState, 'items' | 'query'>)
       <AppText variant="caption" aria-live="polite">
         {joinFacts([
           formatCount(entryCount, 'yarn'),
-          unknownYardageCount < entryCount && format(availableYards),
+          unknownYardageCount < entryCount &&
+            `${isUpperBound ? 'up to ' : ''}${format(availableYards)} available`,
           unknownYardageCount > 0 && `${unknownYardageCount} without yardage`,
         ])}
       </AppText>

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/client';
-import { Card } from '@/components/common/Card';
-import { FactGrid } from '@/components/common/FactGrid';
-import { SectionTitle } from '@/components/common/SectionTitle';
+import { FactSection } from '@/components/common/FactSection';
 import { ViewOnRavelryButton } from '@/components/links/ViewOnRavelryButton';
-import { formatCount } from '@/domain/text';
+import { formatRating } from '@/domain/patternText';
 
 export function YarnAboutSection({ detail }: { detail: Schemas['YarnDetail'] }): ReactElement {
   const { summary, ratingCount, isMachineWashable } = detail;
@@ -16,24 +14,11 @@ export function YarnAboutSection({ detail }: { detail: Schemas['YarnDetail'] }):
     { label: 'Needles', value: detail.needles },
     { label: 'Hooks', value: detail.hooks },
     { label: 'Machine washable', value: isMachineWashable === null ? null : washableText },
-    {
-      label: 'Rating',
-      value:
-        summary.rating === null
-          ? null
-          : `${summary.rating.toFixed(1)} · ${formatCount(ratingCount, 'vote')}`,
-    },
+    { label: 'Rating', value: formatRating(summary.rating, ratingCount) },
   ];
   return (
     <>
-      {facts.some(({ value }) => value) && (
-        <>
-          <SectionTitle title="Details" />
-          <Card>
-            <FactGrid facts={facts} />
-          </Card>
-        </>
-      )}
+      <FactSection facts={facts} />
       <ViewOnRavelryButton url={detail.ravelryUrl} />
     </>
   );

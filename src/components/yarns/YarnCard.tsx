@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -51,7 +51,10 @@ export function YarnCard({
   return (
     <Card
       aria-label={accessibleName.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
       className="flex-row items-center gap-3 p-2 pr-4"
     >
       <Photo uri={thumbUrl} className="aspect-square w-[27%] max-w-[88px]" />

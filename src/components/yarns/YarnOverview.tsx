@@ -4,6 +4,7 @@ import type { Schemas } from '@/api/client';
 import { useStash } from '@/api/stash';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
+import { DetailHeading } from '@/components/common/DetailHeading';
 import { FactGrid } from '@/components/common/FactGrid';
 import { RatingBadge } from '@/components/common/RatingBadge';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -11,7 +12,6 @@ import { formatFibers } from '@/domain/yarns';
 import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 
 import { StashRow } from './StashRow';
-import { YarnHeading } from './YarnHeading';
 
 const MAX_STASH_ROW_COUNT = 5;
 
@@ -35,13 +35,13 @@ export function YarnOverview({ yarn, detail }: YarnOverviewProps): ReactElement 
 
   return (
     <>
-      <YarnHeading name={yarn.name} description={yarn.companyName && `by ${yarn.companyName}`}>
+      <DetailHeading name={yarn.name} description={yarn.companyName && `by ${yarn.companyName}`}>
         <RatingBadge rating={yarn.rating} />
         {detail?.attributes.map((attribute) => (
           <Badge key={attribute} label={attribute} />
         ))}
         {yarn.isDiscontinued && <Badge label="Discontinued" tone="warning" />}
-      </YarnHeading>
+      </DetailHeading>
       <Card>
         <FactGrid facts={facts} />
       </Card>

@@ -8,13 +8,19 @@ const NO_ITEMS: StashItem[] = [];
 
 export interface StashLimits {
   query: Stash['query'];
-  /** Empty until the stash has loaded. */
+  /** The limits of all entries, checked or not. Empty until the stash has loaded. */
+  searchLimits: YardageLimits;
+  /** The limits of the entries whose allocations are known. Only these justify a stash badge. */
   limits: YardageLimits;
 }
 
 const summarizeStash = memoizeByIdentity((items: StashItem[]) => {
   const longestItems = Array.from(new Set(findLongestSupplies(items).values()));
-  return { limits: getYardageLimits(longestItems), entryIds: longestItems.map(({ id }) => id) };
+  return {
+    searchLimits: getYardageLimits(longestItems),
+    limits: getYardageLimits(items.filter(({ isAllocated }) => isAllocated !== null)),
+    entryIds: longestItems.map(({ id }) => id),
+  };
 });
 
 /**
@@ -23,7 +29,7 @@ const summarizeStash = memoizeByIdentity((items: StashItem[]) => {
  */
 export function useStashLimits(): StashLimits {
   const { query, items } = useStash();
-  const { limits, entryIds } = summarizeStash(items ?? NO_ITEMS);
+  const { searchLimits, limits, entryIds } = summarizeStash(items ?? NO_ITEMS);
   useAllocationCheck(entryIds, ALLOCATION_MAX_AGE_MS);
-  return { query, limits };
+  return { query, searchLimits, limits };
 }

@@ -14,6 +14,8 @@ import {
 import { type SearchInput, useSearchInput } from '@/hooks/filters/useSearchInput';
 import { useYarnsTabStore } from '@/storage/yarnsTabStore';
 
+import { useStashPhotoPrefetch } from './useStashPhotoPrefetch';
+
 export interface StashListState {
   query: Stash['query'];
   /** Sorted and filtered. */
@@ -36,6 +38,7 @@ export function useStashList(): StashListState {
   const [weightLabel, setWeightLabel] = useState<string>();
   const entries = query.data?.items;
 
+  useStashPhotoPrefetch(entries);
   const index = useMemo(() => buildStashIndex(entries ?? []), [entries]);
   const weightFilters = useMemo(() => {
     const weightOptions = groups?.find(({ key }) => key === 'weight')?.options ?? [];

@@ -106,7 +106,13 @@ test('an entry that was used up since the stash loaded is dropped', async () => 
 
 test('a failed allocation check is disclosed', async () => {
   await renderDetail(SCARF, [{}], { 'GET /stash/details': failWith(403, 'forbidden') });
-  expect(await screen.findByText(/Couldn’t check whether a project/)).toBeOnTheScreen();
+  expect(await findButton(/^Brook Merino, Enough if unused.*couldn’t check/)).toBeOnTheScreen();
+});
+
+test('nothing says "In your stash" before the allocation is known', async () => {
+  await renderDetail(SCARF, [{}], { 'GET /stash/details': NO_RESPONSE });
+  await findButton(/^Brook Merino, Checking…/);
+  expect(screen.queryByText('In your stash')).toBeNull();
 });
 
 test('the largest size applies until one is chosen', async () => {

@@ -2,7 +2,7 @@ import type { ViewToken } from '@shopify/flash-list';
 import VolleyballIcon from 'lucide-react-native/icons/volleyball';
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { useAllocationCheck, useRefreshStash } from '@/api/stash';
+import { isAllocationCheckPending, useAllocationCheck, useRefreshStash } from '@/api/stash';
 import { AdSlot } from '@/components/ads/AdSlot';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -34,9 +34,11 @@ export function StashMatchesScreen({ route }: RootScreenProps<'StashMatches'>): 
   const { query, required, matches } = useStashMatches(summary);
   const refreshStash = useRefreshStash();
   const [viewableIndexes, setViewableIndexes] = useState<number[]>([]);
-  const { isFetching } = useAllocationCheck(
+  const allocationCheck = useAllocationCheck(
     viewableIndexes.flatMap((index) => matches?.[index]?.supply.id ?? []),
   );
+
+  const isCheckingAllocations = isAllocationCheckPending(allocationCheck);
 
   const trackViewableIndexes = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Match>[] }) =>
@@ -46,10 +48,10 @@ export function StashMatchesScreen({ route }: RootScreenProps<'StashMatches'>): 
   const renderMatch = useCallback(
     (match: Match) => (
       <Card className="p-3">
-        <StashMatchRow match={match} isCheckingAllocations={isFetching} />
+        <StashMatchRow match={match} isCheckingAllocations={isCheckingAllocations} />
       </Card>
     ),
-    [isFetching],
+    [isCheckingAllocations],
   );
 
   return (

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { DetailHeading } from '@/components/common/DetailHeading';
 import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { DataDetail } from '@/components/data/DataDetail';
+import { RecordFallback } from '@/components/data/RecordFallback';
 import { IdeasActionBar } from '@/components/yarns/IdeasActionBar';
 import { IdeasPreview, IdeasPreviewSkeleton } from '@/components/yarns/IdeasPreview';
-import { RecordFallback } from '@/components/yarns/RecordFallback';
 import { StashAboutSection } from '@/components/yarns/StashAboutSection';
 import { StashQuantityCard } from '@/components/yarns/StashQuantityCard';
-import { YarnHeading } from '@/components/yarns/YarnHeading';
 import { joinFacts } from '@/domain/patternText';
+import { useDetailPhotos } from '@/hooks/common/useDetailPhotos';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
-import { useDetailPhotos } from '@/hooks/yarns/useDetailPhotos';
 import { useStashItem } from '@/hooks/yarns/useStashItem';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -23,7 +23,7 @@ export function StashDetailScreen({
   const { stashEntryId } = route.params;
   const { itemQuery, detailQuery, isCheckingAllocation } = useStashItem(stashEntryId);
   const detail = detailQuery.data;
-  const { photos, openPhoto } = useDetailPhotos(itemQuery.data?.thumbUrl, detail?.photos);
+  const { photos, openPhoto } = useDetailPhotos(itemQuery.data, detail?.photos);
   const refreshControl = usePullToRefresh(detailQuery.refetch);
 
   return (
@@ -39,7 +39,7 @@ export function StashDetailScreen({
           }
           refreshControl={refreshControl}
         >
-          <YarnHeading
+          <DetailHeading
             name={item.name}
             description={joinFacts([item.colorway, item.companyName && `by ${item.companyName}`])}
           />

@@ -1,40 +1,33 @@
-import Share2Icon from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useState } from 'react';
 
 import { replaceQueryData } from '@/api/replaceQueryData';
 import { useYarn } from '@/api/yarns';
-import { IconButton } from '@/components/common/IconButton';
 import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { DataDetail } from '@/components/data/DataDetail';
+import { RecordFallback } from '@/components/data/RecordFallback';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
+import { ShareLinkButton } from '@/components/links/ShareLinkButton';
 import { IdeasActionBar } from '@/components/yarns/IdeasActionBar';
-import { RecordFallback } from '@/components/yarns/RecordFallback';
 import { YarnAboutSection } from '@/components/yarns/YarnAboutSection';
 import { YarnIdeasSection } from '@/components/yarns/YarnIdeasSection';
 import { YarnOverview } from '@/components/yarns/YarnOverview';
 import { MIN_SKEIN_COUNT } from '@/domain/yarns';
+import { useDetailPhotos } from '@/hooks/common/useDetailPhotos';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
-import { useDetailPhotos } from '@/hooks/yarns/useDetailPhotos';
 import type { RootScreenProps } from '@/navigation/types';
-import { useServices } from '@/services';
 
 export function YarnDetailScreen({
   route,
   navigation,
 }: RootScreenProps<'YarnDetail'>): ReactElement {
   const { yarnId } = route.params;
-  const { sharing, crashReporter } = useServices();
   const query = useYarn(yarnId);
   const detail = query.data;
   const summary = detail?.summary ?? route.params.summary;
-  const { photos, openPhoto } = useDetailPhotos(summary?.thumbUrl, detail?.photos);
+  const { photos, openPhoto } = useDetailPhotos(summary, detail?.photos);
   const refreshControl = usePullToRefresh(query.refetch);
   const [skeinCount, setSkeinCount] = useState(MIN_SKEIN_COUNT);
-
-  function shareYarn(): void {
-    if (detail) sharing.shareText(detail.ravelryUrl).catch(crashReporter.reportError);
-  }
 
   return (
     <DataDetail query={replaceQueryData(query, summary)} screenTitle="Yarn">
@@ -45,14 +38,7 @@ export function YarnDetailScreen({
           onPhotoPress={openPhoto}
           renderActions={(variant) => (
             <>
-              <IconButton
-                icon={Share2Icon}
-                iconSize={22}
-                label="Share"
-                variant={variant}
-                disabled={!detail}
-                onPress={shareYarn}
-              />
+              <ShareLinkButton url={detail?.ravelryUrl} variant={variant} />
               <FavoriteButton
                 kind="yarn"
                 remoteId={yarnId}

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { NO_RESPONSE, renderApp } from '../../../test/app';
 import {
@@ -61,7 +62,19 @@ describe('stash', () => {
 
     await press(app, 'radio', 'DK');
 
-    expect(screen.getByText('2 yarns · 600 yd · 1 without yardage')).toBeOnTheScreen();
+    expect(
+      screen.getByText('2 yarns · up to 600 yd available · 1 without yardage'),
+    ).toBeOnTheScreen();
+  });
+
+  test('thumbnails are stored on disk for use offline', async () => {
+    const thumbUrl = 'https://images.test/merino.jpg';
+    await renderApp({
+      route: YARNS_TAB,
+      api: { 'GET /stash': { items: [{ ...merino, thumbUrl }] } },
+    });
+
+    await waitFor(() => expect(Image.prefetch).toHaveBeenCalledWith(thumbUrl, 'disk'));
   });
 
   test('an entry opens offline although its record was never loaded', async () => {

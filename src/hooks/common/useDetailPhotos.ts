@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Schemas } from '@/api/client';
 
-interface DetailPhotos {
+export interface DetailPhotos {
   photos: { id?: number; url: string; thumbUrl?: string | null }[];
   openPhoto: (initialIndex: number) => void;
 }
 
 /** The row's image, which is already in the image cache, stands in until `recordPhotos` load. */
 export function useDetailPhotos(
-  rowThumbUrl: string | null | undefined,
+  row: { thumbUrl: string | null; photoUrl?: string | null } | undefined,
   recordPhotos: readonly Schemas['Photo'][] = [],
 ): DetailPhotos {
   const navigation = useNavigation();
   const [firstPhoto, ...otherPhotos] = recordPhotos;
-  const photos = rowThumbUrl
-    ? [{ url: rowThumbUrl, ...firstPhoto, thumbUrl: rowThumbUrl }, ...otherPhotos]
+  const photos = row?.thumbUrl
+    ? [{ url: row.photoUrl ?? row.thumbUrl, ...firstPhoto, thumbUrl: row.thumbUrl }, ...otherPhotos]
     : [...recordPhotos];
   return {
     photos,

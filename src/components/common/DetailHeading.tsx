@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText } from './AppText';
 
-interface YarnHeadingProps {
+interface DetailHeadingProps {
   name: string;
   description: string | null;
   /** Badges. */
   children?: ReactNode;
 }
 
-export function YarnHeading({ name, description, children }: YarnHeadingProps): ReactElement {
+export function DetailHeading({ name, description, children }: DetailHeadingProps): ReactElement {
   return (
     <View className="-mt-1">
       <AppText role="heading" variant="title">

@@ -1,0 +1,32 @@
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
+
+import type { Schemas } from '@/api/client';
+import { useConnectionStore } from '@/api/connection';
+import { listNewestThumbUrls } from '@/domain/stashList';
+
+/** About 15 MB of 500 px thumbnails. */
+const MAX_PREFETCHED_PHOTO_COUNT = 300;
+
+/** Requests one image at a time, so that the images on screen are not delayed. */
+async function prefetchImages(urls: readonly string[], signal: AbortSignal): Promise<void> {
+  for (const url of urls) {
+    if (signal.aborted) return;
+    await Image.prefetch(url, 'disk');
+  }
+}
+
+/** Stores the thumbnails of the newest `entries` in the image cache, for use without a network. */
+export function useStashPhotoPrefetch(entries: Schemas['StashEntry'][] | undefined): void {
+  const hasNetwork = useConnectionStore((state) => state.hasNetwork);
+
+  useEffect(() => {
+    if (!entries || !hasNetwork) return;
+    const controller = new AbortController();
+    void prefetchImages(
+      listNewestThumbUrls(entries, MAX_PREFETCHED_PHOTO_COUNT),
+      controller.signal,
+    );
+    return () => controller.abort();
+  }, [entries, hasNetwork]);
+}
