@@ -94,10 +94,10 @@ func (a *App) wireStorage(ctx context.Context) (err error) {
 	if a.keyring, err = keyring.New(a.config.TokenKeys); err != nil {
 		return fmt.Errorf("TOKEN_KEYS is invalid: %w", err)
 	}
-	if a.pool, err = postgres.Connect(ctx, a.config.DatabaseURL); err != nil {
+	if a.pool, err = postgres.Connect(ctx, a.config.DatabaseURL, a.config.DatabaseTimeout); err != nil {
 		return fmt.Errorf("cannot connect to DATABASE_URL: %w", err)
 	}
-	if a.redis, err = redisstore.Connect(ctx, a.config.RedisURL, a.config.RedisNamespace); err != nil {
+	if a.redis, err = redisstore.Connect(ctx, a.config.RedisURL, a.config.RedisNamespace, a.config.RedisTimeout); err != nil {
 		return fmt.Errorf("cannot connect to REDIS_URL: %w", err)
 	}
 	return postgres.Migrate(a.pool)

@@ -5,6 +5,7 @@ import (
 	"log/slog"
 	"reflect"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/go-playground/validator/v10"
@@ -17,15 +18,17 @@ import (
 
 // Config is the server's whole configuration. docs/deployment.md describes each variable.
 type Config struct {
-	HTTPAddress       string     `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
-	MetricsAddress    string     `env:"METRICS_ADDRESS"`
-	PublicURL         string     `env:"PUBLIC_URL,notEmpty" validate:"http_url"`
-	LogLevel          slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	DatabaseURL       string     `env:"DATABASE_URL,notEmpty"`
-	RedisURL          string     `env:"REDIS_URL,notEmpty"`
-	RedisNamespace    string     `env:"REDIS_NAMESPACE" envDefault:"woolwren"`
-	TokenKeys         []string   `env:"TOKEN_KEYS,notEmpty"`
-	AllowedReturnURIs []string   `env:"ALLOWED_RETURN_URIS,notEmpty" validate:"dive,uri"`
+	HTTPAddress       string        `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	MetricsAddress    string        `env:"METRICS_ADDRESS"`
+	PublicURL         string        `env:"PUBLIC_URL,notEmpty" validate:"http_url"`
+	LogLevel          slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
+	DatabaseURL       string        `env:"DATABASE_URL,notEmpty"`
+	DatabaseTimeout   time.Duration `env:"DATABASE_TIMEOUT" envDefault:"5s" validate:"gt=0"`
+	RedisURL          string        `env:"REDIS_URL,notEmpty"`
+	RedisTimeout      time.Duration `env:"REDIS_TIMEOUT" envDefault:"3s" validate:"gt=0"`
+	RedisNamespace    string        `env:"REDIS_NAMESPACE" envDefault:"woolwren"`
+	TokenKeys         []string      `env:"TOKEN_KEYS,notEmpty"`
+	AllowedReturnURIs []string      `env:"ALLOWED_RETURN_URIS,notEmpty" validate:"dive,uri"`
 
 	HTTP    httpapi.Config
 	Ravelry ravelry.Config

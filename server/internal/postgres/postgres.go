@@ -17,19 +17,17 @@ import (
 	"woolwren/server/migrations"
 )
 
-const (
-	connectTimeout  = 5 * time.Second
-	deleteBatchSize = 5000
-)
+const deleteBatchSize = 5000
 
-// Connect returns a pool that has answered a ping.
-func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+// Connect returns a pool that has answered a ping. timeout bounds each connection attempt and query.
+func Connect(ctx context.Context, databaseURL string, timeout time.Duration) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		// The parser's message can quote the password.
 		return nil, errors.New("the value is not a PostgreSQL connection URL")
 	}
-	config.ConnConfig.ConnectTimeout = connectTimeout
+	config.ConnConfig.ConnectTimeout = timeout
+	config.ConnConfig.Tracer = timeoutTracer{timeout}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, err
@@ -47,7 +45,10 @@ func Migrate(pool *pgxpool.Pool) (err error) {
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
 	}
-	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(pool), &migratepgx.Config{})
+	// A migration, and the wait for another instance's, may exceed the pool's query timeout.
+	config := pool.Config().ConnConfig
+	config.Tracer = nil
+	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*config), &migratepgx.Config{})
 	if err != nil {
 		return fmt.Errorf("prepare migrations: %w", err)
 	}

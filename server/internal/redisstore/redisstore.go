@@ -10,23 +10,22 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
-const operationTimeout = 3 * time.Second
-
 // Client is a Redis client with a key namespace.
 type Client struct {
 	*redis.Client
 	namespace string
 }
 
-// Connect returns a client that has answered a ping.
-func Connect(ctx context.Context, redisURL, namespace string) (*Client, error) {
+// Connect returns a client that has answered a ping. timeout bounds each connection attempt and
+// command, and a failed command is retried once.
+func Connect(ctx context.Context, redisURL, namespace string, timeout time.Duration) (*Client, error) {
 	options, err := redis.ParseURL(redisURL)
 	if err != nil {
 		// The parser's message can quote the password.
 		return nil, errors.New("the value is not a Redis URL")
 	}
-	options.DialTimeout = operationTimeout
-	options.ReadTimeout = operationTimeout
+	options.DialTimeout = timeout
+	options.ReadTimeout = timeout
 	options.MaxRetries = 1
 	options.ContextTimeoutEnabled = true
 	client := redis.NewClient(options)

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"io"
 	"maps"
+	"mime/multipart"
 	"net/http"
 	"testing"
 
@@ -50,6 +51,14 @@ func (c *Client) Delete(t testing.TB, path string) Response {
 // Do sends body as it is if it is a []byte or an io.Reader, and otherwise as JSON.
 func (c *Client) Do(t testing.TB, method, path string, body any, header http.Header) Response {
 	t.Helper()
+	response, err := c.TryDo(t, method, path, body, header)
+	require.NoError(t, err)
+	return response
+}
+
+// TryDo is Do for a request whose connection may fail.
+func (c *Client) TryDo(t testing.TB, method, path string, body any, header http.Header) (Response, error) {
+	t.Helper()
 	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, encodeBody(t, body))
 	require.NoError(t, err)
 	if body != nil {
@@ -60,11 +69,28 @@ func (c *Client) Do(t testing.TB, method, path string, body any, header http.Hea
 	}
 	maps.Copy(request.Header, header)
 	response, err := c.server.httpClient.Do(request)
-	require.NoError(t, err)
+	if err != nil {
+		return Response{}, err
+	}
 	defer response.Body.Close()
+	if response.StatusCode == http.StatusSwitchingProtocols {
+		return Response{Status: response.StatusCode, Header: response.Header}, nil
+	}
 	responseBody, err := io.ReadAll(response.Body)
+	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody}, err
+}
+
+// EncodePhotoForm returns the body and headers of an upload of content.
+func EncodePhotoForm(t testing.TB, idempotencyKey string, content []byte) ([]byte, http.Header) {
+	t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	part, err := form.CreateFormFile("photo", "photo.jpg")
 	require.NoError(t, err)
-	return Response{Status: response.StatusCode, Header: response.Header, Body: responseBody}
+	_, err = part.Write(content)
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	return body.Bytes(), http.Header{"Idempotency-Key": {idempotencyKey}, "Content-Type": {form.FormDataContentType()}}
 }
 
 func encodeBody(t testing.TB, body any) io.Reader {

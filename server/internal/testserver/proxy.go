@@ -1,10 +1,10 @@
 package testserver
 
 import (
-	"io"
 	"net"
 	"net/url"
 	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -18,6 +18,8 @@ type Proxy struct {
 	mutex       sync.Mutex
 	isDown      bool
 	connections []net.Conn
+	// isDropping is read without mutex, on every transfer.
+	isDropping atomic.Bool
 }
 
 // StartProxy forwards to the host and port of storeURL until the test ends.
@@ -56,8 +58,14 @@ func (p *Proxy) Disconnect() {
 	p.connections = nil
 }
 
-// Reconnect ends the outage.
+// DropTraffic keeps connections open and discards their data until Reconnect, as a network
+// partition does.
+func (p *Proxy) DropTraffic() { p.isDropping.Store(true) }
+
+// Reconnect ends the outage. The connections that were open during it stay closed.
 func (p *Proxy) Reconnect() {
+	p.Disconnect()
+	p.isDropping.Store(false)
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.isDown = false
@@ -76,11 +84,20 @@ func (p *Proxy) forward(client net.Conn, target string) {
 		return
 	}
 	p.connections = append(p.connections, client, store)
-	go copyAndClose(store, client)
-	go copyAndClose(client, store)
+	go p.copyAndClose(store, client)
+	go p.copyAndClose(client, store)
 }
 
-func copyAndClose(destination, source net.Conn) {
+func (p *Proxy) copyAndClose(destination, source net.Conn) {
 	defer destination.Close()
-	_, _ = io.Copy(destination, source)
+	buffer := make([]byte, 32<<10)
+	for {
+		byteCount, err := source.Read(buffer)
+		if err == nil && !p.isDropping.Load() {
+			_, err = destination.Write(buffer[:byteCount])
+		}
+		if err != nil {
+			return
+		}
+	}
 }

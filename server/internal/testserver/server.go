@@ -3,13 +3,16 @@
 package testserver
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"encoding/base64"
+	"io"
 	"log/slog"
 	"maps"
 	"net"
 	"net/http"
+	"os"
 	"strings"
 	"sync"
 	"testing"
@@ -74,6 +77,12 @@ func GenerateTokenKey() string {
 // Start runs a server until the test ends.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
+	return Prepare(t, cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379")).StartInstance(t, options...)
+}
+
+// Prepare creates the data stores, stand-ins and Environment of a server, and runs no instance.
+func Prepare(t testing.TB, redisURL string) *Server {
+	t.Helper()
 	name := "test_" + strings.ToLower(rand.Text())
 	shared := &Server{Clock: &Clock{}, logs: &logBuffer{}}
 	t.Cleanup(func() {
@@ -83,7 +92,7 @@ func Start(t testing.TB, options ...Option) *Server {
 	})
 	databaseURL, pool := createSchema(t, name)
 	shared.Pool = pool
-	shared.Redis = createNamespace(t, name)
+	shared.Redis = createNamespace(t, redisURL, name)
 	shared.Ravelry = fakeravelry.Start(t, fakeravelry.Config{Now: shared.Clock.Now})
 	sink, err := smtpsink.Start("127.0.0.1:0", nil)
 	require.NoError(t, err)
@@ -93,7 +102,7 @@ func Start(t testing.TB, options ...Option) *Server {
 	ravelryURL := shared.Ravelry.URL()
 	shared.Environment = map[string]string{
 		"DATABASE_URL":           databaseURL,
-		"REDIS_URL":              getRedisURL(),
+		"REDIS_URL":              redisURL,
 		"REDIS_NAMESPACE":        name,
 		"TOKEN_KEYS":             GenerateTokenKey(),
 		"ALLOWED_RETURN_URIS":    ReturnURI,
@@ -111,21 +120,30 @@ func Start(t testing.TB, options ...Option) *Server {
 		"PHOTO_POLL_INTERVAL":    "5ms",
 		"JOB_POLL_INTERVAL":      "25ms",
 		"JOB_RETRY_DELAY":        "10ms",
+		// No test may fail because the machine is slow.
+		"DATABASE_TIMEOUT": waitTimeout.String(),
+		"REDIS_TIMEOUT":    waitTimeout.String(),
 	}
-	return shared.StartInstance(t, options...)
+	return shared
+}
+
+// WithURL returns a Server whose clients call the instance at url.
+func (s *Server) WithURL(url string) *Server {
+	instance := *s
+	instance.URL = url
+	instance.httpClient = &http.Client{
+		Transport:     &http.Transport{ExpectContinueTimeout: waitTimeout},
+		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+	}
+	return &instance
 }
 
 // StartInstance runs another instance with the same configuration and data stores.
 func (s *Server) StartInstance(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	listener, metricsListener := listenOnLoopback(t), listenOnLoopback(t)
-	instance := *s
-	instance.URL = "http://" + listener.Addr().String()
+	instance := s.WithURL("http://" + listener.Addr().String())
 	instance.MetricsURL = "http://" + metricsListener.Addr().String()
-	instance.httpClient = &http.Client{
-		Transport:     &http.Transport{},
-		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
-	}
 	current := settings{environment: maps.Clone(s.Environment), setUp: func(*app.App) {}}
 	if s.URL == "" {
 		// Later instances keep the first one's public URL, as behind a load balancer.
@@ -156,7 +174,7 @@ func (s *Server) StartInstance(t testing.TB, options ...Option) *Server {
 		s.Ravelry.Close()
 		instance.stop()
 	})
-	return &instance
+	return instance
 }
 
 // Stop shuts the instance down gracefully.
@@ -164,6 +182,9 @@ func (s *Server) Stop() { s.stop() }
 
 // GetLogs returns what all instances have logged.
 func (s *Server) GetLogs() string { return s.logs.String() }
+
+// GetLogWriter returns the destination of the log, for an instance in another process.
+func (s *Server) GetLogWriter() io.Writer { return s.logs }
 
 // RunScheduledJob runs a periodic job, such as "expire:TABLE", to completion.
 func (s *Server) RunScheduledJob(t testing.TB, jobType string) {
@@ -177,6 +198,14 @@ func (s *Server) CountRows(t testing.TB, table string) int {
 	var rowCount int
 	require.NoError(t, s.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount))
 	return rowCount
+}
+
+// CountMediaFiles returns the number of files in MEDIA_DIRECTORY.
+func (s *Server) CountMediaFiles(t testing.TB) int {
+	t.Helper()
+	entries, err := os.ReadDir(s.Environment["MEDIA_DIRECTORY"])
+	require.NoError(t, err)
+	return len(entries)
 }
 
 func listenOnLoopback(t testing.TB) net.Listener {

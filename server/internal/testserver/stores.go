@@ -20,8 +20,6 @@ import (
 	"woolwren/server/internal/redisstore"
 )
 
-func getRedisURL() string { return cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379") }
-
 // ensureTestDatabase creates the role's test database on the server of DATABASE_URL and returns its
 // URL. The database that DATABASE_URL names stays untouched.
 var ensureTestDatabase = sync.OnceValues(func() (url.URL, error) {
@@ -57,7 +55,7 @@ func createSchema(t testing.TB, name string) (string, *pgxpool.Pool) {
 	query.Set("synchronous_commit", "off")
 	databaseURL.RawQuery = query.Encode()
 
-	pool, err := postgres.Connect(t.Context(), databaseURL.String())
+	pool, err := postgres.Connect(t.Context(), databaseURL.String(), waitTimeout)
 	require.NoError(t, err)
 	_, err = pool.Exec(t.Context(), "CREATE SCHEMA "+name)
 	require.NoError(t, err)
@@ -69,9 +67,9 @@ func createSchema(t testing.TB, name string) (string, *pgxpool.Pool) {
 	return databaseURL.String(), pool
 }
 
-func createNamespace(t testing.TB, name string) *redisstore.Client {
+func createNamespace(t testing.TB, redisURL, name string) *redisstore.Client {
 	t.Helper()
-	client, err := redisstore.Connect(t.Context(), getRedisURL(), name)
+	client, err := redisstore.Connect(t.Context(), redisURL, name, waitTimeout)
 	require.NoError(t, err, "cannot connect to REDIS_URL")
 	t.Cleanup(func() {
 		defer client.Close()
