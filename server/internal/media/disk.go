@@ -10,6 +10,9 @@ import (
 	"path/filepath"
 )
 
+// partialSuffix marks a file that Put has not finished writing.
+const partialSuffix = ".partial"
+
 // DiskStore is a Store in one directory. Several server instances need a shared volume.
 type DiskStore struct {
 	directory string
@@ -25,7 +28,7 @@ func NewDiskStore(directory string) (*DiskStore, error) {
 
 // Put writes a temporary file and renames it.
 func (s *DiskStore) Put(_ context.Context, key string, content []byte) error {
-	file, err := os.CreateTemp(s.directory, ".partial-*")
+	file, err := os.OpenFile(filepath.Join(s.directory, key+partialSuffix), os.O_WRONLY|os.O_CREATE|os.O_TRUNC, 0o600)
 	if err != nil {
 		return fmt.Errorf("create media file: %w", err)
 	}
@@ -54,10 +57,12 @@ func (s *DiskStore) Open(_ context.Context, key string) (io.ReadCloser, int64, e
 	return file, info.Size(), nil
 }
 
-// Delete implements Store.
+// Delete also removes the temporary file of a Put that a crash interrupted.
 func (s *DiskStore) Delete(_ context.Context, key string) error {
-	if err := os.Remove(filepath.Join(s.directory, key)); err != nil && !errors.Is(err, fs.ErrNotExist) {
-		return fmt.Errorf("delete media file: %w", err)
+	for _, name := range []string{key + partialSuffix, key} {
+		if err := os.Remove(filepath.Join(s.directory, name)); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			return fmt.Errorf("delete media file: %w", err)
+		}
 	}
 	return nil
 }

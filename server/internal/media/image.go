@@ -57,10 +57,11 @@ func (p *Processor) Process(ctx context.Context, upload io.Reader) ([]byte, erro
 	if err != nil {
 		return nil, fmt.Errorf("create temporary file: %w", err)
 	}
-	defer func() {
-		_ = file.Close()
-		_ = os.Remove(file.Name())
-	}()
+	defer file.Close()
+	// An unlinked file stays readable while it is open, and a crash cannot leave it behind.
+	if err := os.Remove(file.Name()); err != nil {
+		return nil, fmt.Errorf("unlink temporary file: %w", err)
+	}
 
 	byteCount, err := io.Copy(file, io.LimitReader(upload, MaxUploadBytes+1))
 	if err != nil {

@@ -16,11 +16,20 @@ const (
 
 // EraseMember deletes the server's copies of all of a member's photos. Ravelry's copies remain.
 func (s *Service) EraseMember(ctx context.Context, userID int64) error {
+	// Reservations go first, so that none becomes an upload after the uploads are removed.
+	if err := s.discardReservationsWhere(ctx, `user_id = $1`, userID); err != nil {
+		return err
+	}
 	return s.removeUploadsWhere(ctx, `user_id = $1`, userID)
 }
 
-// ExpireFailedUploads deletes the uploads that failed more than failedRetention ago.
-func (s *Service) ExpireFailedUploads(ctx context.Context) error {
+// expireReservations deletes the files of the requests that a crash or an outage interrupted.
+func (s *Service) expireReservations(ctx context.Context) error {
+	return s.discardReservationsWhere(ctx, `created_at < $1`, s.Now().Add(-reservationLifetime))
+}
+
+// expireFailedUploads deletes the uploads that failed more than failedRetention ago.
+func (s *Service) expireFailedUploads(ctx context.Context) error {
 	return s.removeUploadsWhere(ctx, `state = 'failed' AND state_changed_at < $1`, s.Now().Add(-failedRetention))
 }
 

@@ -45,7 +45,7 @@ func TestDeleteDuringProcessingRemovesRavelrysCopyWhenItArrives(t *testing.T) {
 
 	testserver.WaitUntil(t, func() bool { return f.CountRows(t, "photo_uploads") == 0 })
 	require.Zero(t, f.countAddedRavelryPhotos())
-	require.Zero(t, f.countStoredFiles())
+	require.Zero(t, f.CountMediaFiles(t))
 }
 
 func TestDeleteOfAFailedUploadSendsNothingMore(t *testing.T) {
@@ -96,7 +96,7 @@ func TestDeletingAccountDataRemovesOnlyTheServersCopy(t *testing.T) {
 
 	f.client.Delete(t, "/account/data")
 
-	require.Zero(t, f.countStoredFiles()+f.CountRows(t, "photo_uploads"))
+	require.Zero(t, f.CountMediaFiles(t)+f.CountRows(t, "photo_uploads"))
 	require.Equal(t, 1, f.countAddedRavelryPhotos())
 }
 
@@ -108,7 +108,7 @@ func TestPhotoDeletedOnTheWebsiteIsPruned(t *testing.T) {
 
 	require.Empty(t, f.listAddedPhotoIDs())
 
-	require.Zero(t, f.countStoredFiles())
+	require.Zero(t, f.CountMediaFiles(t))
 }
 
 func TestPhotosOfAProjectDeletedOnTheWebsiteArePruned(t *testing.T) {
@@ -119,7 +119,7 @@ func TestPhotosOfAProjectDeletedOnTheWebsiteArePruned(t *testing.T) {
 
 	f.client.Get(t, "/projects")
 
-	require.Zero(t, f.countStoredFiles())
+	require.Zero(t, f.CountMediaFiles(t))
 }
 
 func TestPruningAndExpiryKeepALivePhoto(t *testing.T) {
@@ -129,7 +129,7 @@ func TestPruningAndExpiryKeepALivePhoto(t *testing.T) {
 
 	f.client.Get(t, "/projects")
 	f.getProject()
-	f.RunScheduledJob(t, "photo:expire")
+	f.RunScheduledJob(t, "expire:photo_uploads")
 
 	require.Equal(t, http.StatusOK, f.download(upload).Status)
 }
@@ -140,7 +140,7 @@ func TestFailedUploadExpiresAfter30Days(t *testing.T) {
 	f.waitForOutcome(f.upload())
 	f.Clock.Advance(31 * 24 * time.Hour)
 
-	f.RunScheduledJob(t, "photo:expire")
+	f.RunScheduledJob(t, "expire:photo_uploads")
 
-	require.Zero(t, f.countStoredFiles()+f.CountRows(t, "photo_uploads"))
+	require.Zero(t, f.CountMediaFiles(t)+f.CountRows(t, "photo_uploads"))
 }

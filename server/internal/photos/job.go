@@ -31,12 +31,13 @@ type attachTask struct {
 // RegisterJobs registers the attach job and the periodic recovery and expiry.
 func (s *Service) RegisterJobs() {
 	jobs.Register(s.Jobs, attachTaskType, s.attachProjectPhotos)
-	s.Jobs.Schedule("photo:recover", recoveryInterval, s.RecoverJobs)
-	s.Jobs.Schedule("photo:expire", time.Hour, s.ExpireFailedUploads)
+	s.Jobs.Schedule("photo:recover", recoveryInterval, s.recoverJobs)
+	s.Jobs.Schedule("expire:photo_uploads", time.Hour, s.expireFailedUploads)
+	s.Jobs.Schedule("expire:photo_reservations", time.Hour, s.expireReservations)
 }
 
-// RecoverJobs queues a task for every unfinished upload that no worker holds.
-func (s *Service) RecoverJobs(ctx context.Context) error {
+// recoverJobs queues a task for every unfinished upload that no worker holds.
+func (s *Service) recoverJobs(ctx context.Context) error {
 	uploads, err := s.selectUploads(ctx, `state = 'processing' AND locked_until <= $1`, s.Now())
 	for _, upload := range uploads {
 		err = errors.Join(err, s.enqueueTask(ctx, upload))
@@ -49,7 +50,7 @@ func (s *Service) enqueueTask(ctx context.Context, upload Upload) error {
 	return s.Jobs.Enqueue(ctx, attachTaskType, task, asynq.MaxRetry(0))
 }
 
-// startJob reports no error, because RecoverJobs queues the task once Redis is reachable.
+// startJob reports no error, because recoverJobs queues the task once Redis is reachable.
 func (s *Service) startJob(ctx context.Context, upload Upload) {
 	s.Projects.PublishChange(ctx, upload.UserID, upload.ProjectID)
 	if err := s.enqueueTask(ctx, upload); err != nil {
@@ -106,7 +107,7 @@ func (s *Service) runSteps(ctx context.Context, upload *Upload) error {
 		var delay time.Duration
 		switch {
 		case stepErr == nil:
-			failureCount = 0
+			failureCount, pollCount = 0, 0
 		case errors.Is(stepErr, errStillProcessing):
 			failureCount, pollCount, delay = 0, pollCount+1, s.PollInterval
 		case isTransient(stepErr) && failureCount+1 < maxStepAttempts:

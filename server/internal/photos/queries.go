@@ -52,14 +52,6 @@ func (s *Service) listProjectUploads(ctx context.Context, userID, projectID int6
 	return s.selectUploads(ctx, `user_id = $1 AND project_id = $2`, userID, projectID)
 }
 
-// insertUpload returns errNoUpload if the id is taken.
-func (s *Service) insertUpload(ctx context.Context, upload Upload) (Upload, error) {
-	return s.writeUpload(ctx, `
-		INSERT INTO photo_uploads (user_id, id, username, project_id, media_key, sealed_token, state, state_changed_at)
-		VALUES ($1, $2, $3, $4, $5, $6, 'processing', $7) ON CONFLICT DO NOTHING`,
-		upload.UserID, upload.ID, upload.Username, upload.ProjectID, upload.MediaKey, upload.SealedToken, s.Now())
-}
-
 // requeueUpload returns errNoUpload unless the upload has failed.
 func (s *Service) requeueUpload(ctx context.Context, userID int64, id string, sealedToken []byte) (Upload, error) {
 	return s.writeUpload(ctx, `
@@ -102,6 +94,24 @@ func (s *Service) saveProgress(ctx context.Context, upload *Upload) error {
 	}
 	*upload = saved
 	return nil
+}
+
+// confirmUpload records the Ravelry photo of an upload that no worker holds.
+func (s *Service) confirmUpload(ctx context.Context, upload Upload, ravelryPhotoID int64) error {
+	_, err := s.Pool.Exec(ctx, `
+		UPDATE photo_uploads
+		SET ravelry_photo_id = $3, error_code = '', state_changed_at = $4,
+			state = CASE state WHEN 'failed' THEN 'done' ELSE state END
+		WHERE user_id = $1 AND id = $2 AND locked_until <= $4`, upload.UserID, upload.ID, ravelryPhotoID, s.Now())
+	return err
+}
+
+// resetProgress makes an upload that no worker holds start again at its next attempt.
+func (s *Service) resetProgress(ctx context.Context, upload Upload) error {
+	_, err := s.Pool.Exec(ctx, `
+		UPDATE photo_uploads SET image_id = DEFAULT, prior_photo_ids = NULL
+		WHERE user_id = $1 AND id = $2 AND locked_until <= $3`, upload.UserID, upload.ID, s.Now())
+	return err
 }
 
 func (s *Service) unlockUpload(ctx context.Context, upload Upload) error {

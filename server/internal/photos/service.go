@@ -47,45 +47,6 @@ func (s *Service) GetUpload(ctx context.Context, member auth.Member, id string) 
 	return requireUpload(s.selectUploads(ctx, `user_id = $1 AND id = $2 AND NOT is_deleted`, member.UserID, id))
 }
 
-// CreateUpload stores content and queues its attachment to the member's project. A repeated id
-// returns the first upload.
-func (s *Service) CreateUpload(ctx context.Context, member auth.Member, projectID int64, id string, content io.Reader) (Upload, error) {
-	if existing, err := s.GetUpload(ctx, member, id); !errors.Is(err, errNoUpload) {
-		return existing, err
-	}
-	if _, err := s.Projects.GetOwnProject(ctx, member, projectID); err != nil {
-		return Upload{}, err
-	}
-	jpeg, err := s.Processor.Process(ctx, content)
-	if err != nil {
-		return Upload{}, mapMediaError(err)
-	}
-	sealedToken, err := s.Keyring.Seal(member.RavelryToken)
-	if err != nil {
-		return Upload{}, err
-	}
-
-	// A disconnecting client must not leave a file without a row.
-	ctx = context.WithoutCancel(ctx)
-	mediaKey := media.NewKey()
-	if err := s.Media.Put(ctx, mediaKey, jpeg); err != nil {
-		return Upload{}, apperror.Wrap(apperror.Unavailable, "media storage failed", err)
-	}
-	upload, err := s.insertUpload(ctx, Upload{
-		UserID: member.UserID, ID: id, Username: member.Username,
-		ProjectID: projectID, MediaKey: mediaKey, SealedToken: sealedToken,
-	})
-	if err != nil {
-		if deleteErr := s.Media.Delete(ctx, mediaKey); deleteErr != nil || !errors.Is(err, errNoUpload) {
-			return Upload{}, errors.Join(deleteErr, err)
-		}
-		// A concurrent request with this id was faster.
-		return s.GetUpload(ctx, member, id)
-	}
-	s.startJob(ctx, upload)
-	return upload, nil
-}
-
 // RetryUpload resumes a failed upload with the member's current token, and returns any other as it is.
 func (s *Service) RetryUpload(ctx context.Context, member auth.Member, id string) (Upload, error) {
 	current, err := s.GetUpload(ctx, member, id)

@@ -26,7 +26,7 @@ func (s *Service) runNextStep(ctx context.Context, upload *Upload, pollCount int
 	case upload.ImageID == 0:
 		return s.uploadImage(ctx, token, upload)
 	case upload.PriorPhotoIDs == nil:
-		return s.createPhoto(ctx, token, upload)
+		return s.createPhoto(ctx, token, upload, pollCount)
 	case upload.StatusToken != "":
 		return s.pollStatus(ctx, token, upload, pollCount)
 	default:
@@ -51,9 +51,12 @@ func (s *Service) uploadImage(ctx context.Context, token string, upload *Upload)
 
 // createPhoto performs step 3. It saves PriorPhotoIDs first, so that neither a crash nor a lost
 // response leads to a second call.
-func (s *Service) createPhoto(ctx context.Context, token string, upload *Upload) error {
+func (s *Service) createPhoto(ctx context.Context, token string, upload *Upload, pollCount int) error {
 	project, err := s.Ravelry.GetProject(ctx, token, upload.Username, upload.ProjectID)
 	if err != nil {
+		return err
+	}
+	if err := s.resolveUnconfirmedUploads(ctx, upload.UserID, project, pollCount); err != nil {
 		return err
 	}
 	upload.PriorPhotoIDs = getPhotoIDs(project.Photos)
@@ -72,6 +75,32 @@ func (s *Service) createPhoto(ctx context.Context, token string, upload *Upload)
 		upload.ImageID = 0
 	}
 	return err
+}
+
+// resolveUnconfirmedUploads determines the outcome of the project's earlier create_photo calls.
+// Otherwise a failed upload that never reached Ravelry would match the next upload's photo.
+func (s *Service) resolveUnconfirmedUploads(ctx context.Context, userID int64, project ravelry.Project, pollCount int) error {
+	uploads, err := s.listProjectUploads(ctx, userID, int64(project.ID))
+	if err != nil {
+		return err
+	}
+	for _, earlier := range uploads {
+		if !earlier.isUnconfirmed() {
+			continue
+		}
+		switch photoID := findMatchingPhotoID(project.Photos, uploads, earlier); {
+		case photoID != 0:
+			err = s.confirmUpload(ctx, earlier, photoID)
+		case pollCount < maxSearchPolls:
+			err = errStillProcessing
+		case earlier.StatusToken == "":
+			err = s.resetProgress(ctx, earlier)
+		}
+		if err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // pollStatus performs step 4.
@@ -107,11 +136,8 @@ func (s *Service) searchProject(ctx context.Context, token string, upload *Uploa
 	if err != nil {
 		return err
 	}
-	for photoID, match := range matchUploads(project.Photos, uploads) {
-		if match.ID == upload.ID {
-			upload.RavelryPhotoID = photoID
-			return nil
-		}
+	if upload.RavelryPhotoID = findMatchingPhotoID(project.Photos, uploads, *upload); upload.RavelryPhotoID != 0 {
+		return nil
 	}
 	if pollCount < maxSearchPolls {
 		return errStillProcessing

@@ -1,10 +1,7 @@
 package photos_test
 
 import (
-	"bytes"
-	"mime/multipart"
 	"net/http"
-	"os"
 	"strings"
 	"testing"
 	"time"
@@ -56,15 +53,8 @@ func (f *fixture) restart() {
 
 func (f *fixture) postFile(id string, content []byte) testserver.Response {
 	f.t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("photo", "photo.jpg")
-	require.NoError(f.t, err)
-	_, err = part.Write(content)
-	require.NoError(f.t, err)
-	require.NoError(f.t, form.Close())
-	header := http.Header{"Idempotency-Key": {id}, "Content-Type": {form.FormDataContentType()}}
-	return f.client.Do(f.t, http.MethodPost, projectPath+"/photos", body.Bytes(), header)
+	body, header := testserver.EncodePhotoForm(f.t, id, content)
+	return f.client.Do(f.t, http.MethodPost, projectPath+"/photos", body, header)
 }
 
 func (f *fixture) postPhoto(id string) testserver.Response {
@@ -132,13 +122,6 @@ func (f *fixture) listAddedPhotoIDs() []string {
 
 func (f *fixture) countAddedRavelryPhotos() int {
 	return f.Ravelry.CountProjectPhotos(projectID) - 1
-}
-
-func (f *fixture) countStoredFiles() int {
-	f.t.Helper()
-	entries, err := os.ReadDir(f.Environment["MEDIA_DIRECTORY"])
-	require.NoError(f.t, err)
-	return len(entries)
 }
 
 func (f *fixture) download(upload api.PhotoUpload) testserver.Response {

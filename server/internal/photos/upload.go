@@ -46,6 +46,9 @@ type Progress struct {
 	RavelryPhotoID int64
 }
 
+// isUnconfirmed reports whether create_photo may have added a photo whose id is still unknown.
+func (p Progress) isUnconfirmed() bool { return p.PriorPhotoIDs != nil && p.RavelryPhotoID == 0 }
+
 // Photo is one photo as a project shows it.
 type Photo struct {
 	ID       string
@@ -67,7 +70,7 @@ func matchUploads(ravelryPhotos []ravelry.Photo, uploads []Upload) map[int64]Upl
 	}
 	photoIDs := slices.Sorted(slices.Values(getPhotoIDs(ravelryPhotos)))
 	for _, upload := range uploads {
-		if upload.RavelryPhotoID != 0 || upload.PriorPhotoIDs == nil {
+		if !upload.isUnconfirmed() {
 			continue
 		}
 		for _, photoID := range photoIDs {
@@ -78,6 +81,16 @@ func matchUploads(ravelryPhotos []ravelry.Photo, uploads []Upload) map[int64]Upl
 		}
 	}
 	return matches
+}
+
+// findMatchingPhotoID returns the id of the photo that matchUploads assigns to target, or 0.
+func findMatchingPhotoID(ravelryPhotos []ravelry.Photo, uploads []Upload, target Upload) int64 {
+	for photoID, match := range matchUploads(ravelryPhotos, uploads) {
+		if match.ID == target.ID {
+			return photoID
+		}
+	}
+	return 0
 }
 
 // mergePhotos lists each photo once: Ravelry's in their order, then the uploads that Ravelry did

@@ -51,7 +51,7 @@ func TestUploadRefusesUnusableFiles(t *testing.T) {
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			require.Equal(t, testCase.expected, f.postFile(uuid.NewString(), testCase.content).GetErrorCode(t))
-			require.Zero(t, f.countStoredFiles())
+			require.Zero(t, f.CountMediaFiles(t))
 		})
 	}
 }
@@ -72,7 +72,7 @@ func TestConcurrentRepeatsOfAnUploadAddOnePhoto(t *testing.T) {
 
 	first, second := testserver.Decode[api.PhotoUpload](t, <-responses), testserver.Decode[api.PhotoUpload](t, <-responses)
 	require.Equal(t, first.URL, second.URL)
-	require.Equal(t, 1, f.countStoredFiles())
+	require.Equal(t, 1, f.CountMediaFiles(t))
 	f.requireAttachedOnce(first)
 }
 
