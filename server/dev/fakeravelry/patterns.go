@@ -54,7 +54,7 @@ func (s *Server) renderPattern(viewer *user, p *pattern) object {
 		"packs":               mapSlice(p.Yarns, func(name string) object { return s.renderSuggestedPack(p, s.catalog.findYarnByName(name)) }),
 		"personal_attributes": s.renderPersonalAttributes(viewer, p),
 		"photos": mapSlice(p.Photos, func(item photo) object {
-			return mergeObjects(s.renderPhoto(item), object{"flickr_url": nil, "shelved_url": s.buildPhotoURL(item, "small"), "copyright_holder": p.Designer})
+			return mergeObjects(s.renderPhoto(item), object{"flickr_url": nil, "shelved_url": s.buildShelvedURL(item), "copyright_holder": p.Designer})
 		}),
 	}
 	s.setGaugeFields(rendered, p)
