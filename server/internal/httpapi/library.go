@@ -8,6 +8,7 @@ import (
 	"woolwren/server/internal/library"
 	"woolwren/server/internal/nullable"
 	"woolwren/server/internal/queue"
+	"woolwren/server/internal/ravelry"
 )
 
 // LibraryHandler serves PDFs, the library and the queue.
@@ -24,12 +25,11 @@ func (h *LibraryHandler) ListPatternFiles(ctx context.Context, request api.ListP
 
 // DownloadPatternPdf implements GET /patterns/{patternId}/pdf.
 func (h *LibraryHandler) DownloadPatternPdf(ctx context.Context, request api.DownloadPatternPdfRequestObject) (api.DownloadPatternPdfResponseObject, error) {
-	listing, err := h.Library.GetPatternListing(ctx, auth.GetMember(ctx), request.PatternID)
+	download, err := h.Library.OpenPatternFile(ctx, auth.GetMember(ctx), request.PatternID, nullable.GetValue(request.Params.FileID))
 	if err != nil {
 		return nil, err
 	}
-	response, err := h.openPDF(ctx, listing, request.Params.FileID)
-	return api.DownloadPatternPdf200ApplicationPdfResponse{PdfApplicationPdfResponse: response}, err
+	return api.DownloadPatternPdf200ApplicationPdfResponse{PdfApplicationPdfResponse: toPDFResponse(download)}, nil
 }
 
 // ListVolumes implements GET /library.
@@ -46,21 +46,16 @@ func (h *LibraryHandler) ListVolumeFiles(ctx context.Context, request api.ListVo
 
 // DownloadVolumePdf implements GET /library/{volumeId}/pdf.
 func (h *LibraryHandler) DownloadVolumePdf(ctx context.Context, request api.DownloadVolumePdfRequestObject) (api.DownloadVolumePdfResponseObject, error) {
-	listing, err := h.Library.GetVolumeListing(ctx, auth.GetMember(ctx), request.VolumeID)
+	download, err := h.Library.OpenVolumeFile(ctx, auth.GetMember(ctx), request.VolumeID, nullable.GetValue(request.Params.FileID))
 	if err != nil {
 		return nil, err
 	}
-	response, err := h.openPDF(ctx, listing, request.Params.FileID)
-	return api.DownloadVolumePdf200ApplicationPdfResponse{PdfApplicationPdfResponse: response}, err
+	return api.DownloadVolumePdf200ApplicationPdfResponse{PdfApplicationPdfResponse: toPDFResponse(download)}, nil
 }
 
-// openPDF returns a response whose body the generated code copies in chunks and then closes.
-func (h *LibraryHandler) openPDF(ctx context.Context, listing library.Listing, fileID *string) (api.PdfApplicationPdfResponse, error) {
-	download, err := h.Library.OpenFile(ctx, auth.GetMember(ctx), listing, nullable.GetValue(fileID))
-	if err != nil {
-		return api.PdfApplicationPdfResponse{}, err
-	}
-	return api.PdfApplicationPdfResponse{Body: download, ContentLength: download.SizeBytes}, nil
+// toPDFResponse returns a response whose body the generated code copies in chunks and then closes.
+func toPDFResponse(download *ravelry.Download) api.PdfApplicationPdfResponse {
+	return api.PdfApplicationPdfResponse{Body: download, ContentLength: download.SizeBytes}
 }
 
 // ListQueue implements GET /queue.

@@ -55,6 +55,15 @@ func TestFreePDFNeedsNoLibraryConsent(t *testing.T) {
 	requirePDF(t, client.Get(t, freeSingleFilePattern+"/pdf"))
 }
 
+func TestSingleFreePDFIsFetchedOnce(t *testing.T) {
+	t.Parallel()
+	server, client := startSignedIn(t, "wren")
+
+	requirePDF(t, client.Get(t, freeSingleFilePattern+"/pdf"))
+
+	assert.Equal(t, 1, server.Ravelry.CountCalls("GET /dls/{store}/{id}"))
+}
+
 func TestFileIDSelectsOneOfSeveralFreeFiles(t *testing.T) {
 	t.Parallel()
 	server, client := startSignedIn(t, "wren")

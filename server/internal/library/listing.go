@@ -18,6 +18,8 @@ type Listing struct {
 	api.PdfListing
 	// locations is parallel to Files.
 	locations []fileLocation
+	// openDownload is the response that showed a free download to be a single PDF, or nil.
+	openDownload *ravelry.Download
 }
 
 // fileLocation has a publicURL for a free file, and otherwise an attachmentID.
@@ -40,6 +42,18 @@ func newListing(title ravelry.Text, thumbURL string, patternID int64) Listing {
 func (l *Listing) addFile(access api.PdfAccess, file api.PdfFile, location fileLocation) {
 	if !slices.ContainsFunc(l.Files, func(other api.PdfFile) bool { return other.ID == file.ID }) {
 		l.Access, l.Files, l.locations = access, append(l.Files, file), append(l.locations, location)
+	}
+}
+
+// findFile returns the index of fileID, that of the first file if fileID is empty, or -1.
+func (l *Listing) findFile(fileID string) int {
+	return slices.IndexFunc(l.Files, func(file api.PdfFile) bool { return fileID == "" || file.ID == fileID })
+}
+
+func (l *Listing) closeDownload() {
+	if l.openDownload != nil {
+		_ = l.openDownload.Close() // Nothing more is read from it.
+		l.openDownload = nil
 	}
 }
 
@@ -70,9 +84,16 @@ func (s *Service) GetVolumeListing(ctx context.Context, member auth.Member, volu
 	return listing, nil
 }
 
-// GetPatternListing prefers a free download to the library's copy, which needs a second consent
-// and counts toward the daily limit.
+// GetPatternListing returns the PDFs of a pattern that the member may download.
 func (s *Service) GetPatternListing(ctx context.Context, member auth.Member, patternID int64) (Listing, error) {
+	listing, err := s.openPatternListing(ctx, member, patternID)
+	listing.closeDownload()
+	return listing, err
+}
+
+// openPatternListing prefers a free download to the library's copy, which needs a second consent
+// and counts toward the daily limit. The caller must close or use the listing's openDownload.
+func (s *Service) openPatternListing(ctx context.Context, member auth.Member, patternID int64) (Listing, error) {
 	pattern, err := s.Ravelry.GetPatternDownloads(ctx, member.RavelryToken, patternID)
 	if err != nil {
 		return Listing{}, fmt.Errorf("get downloads of pattern %d: %w", patternID, err)
@@ -113,14 +134,15 @@ func (s *Service) addFreeFiles(ctx context.Context, listing *Listing, patternID 
 	if err != nil {
 		return err
 	}
-	defer download.Close()
 
 	fileID := fmt.Sprintf("free-%d", patternID)
 	if download.IsPDF {
 		file := api.PdfFile{ID: fileID, Name: download.Filename, SizeBytes: nullable.Positive(download.SizeBytes)}
 		listing.addFile(api.PdfAccessFree, file, fileLocation{publicURL: downloadURL})
+		listing.openDownload = download
 		return nil
 	}
+	defer download.Close()
 	links, err := download.ReadChooserLinks()
 	if err != nil {
 		return err

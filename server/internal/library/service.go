@@ -6,7 +6,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"woolwren/server/internal/apperror"
 	"woolwren/server/internal/auth"
@@ -42,13 +41,34 @@ func (s *Service) ListVolumes(ctx context.Context, member auth.Member) ([]api.Vo
 	return volumes, nil
 }
 
-// OpenFile starts the download of a file of listing, or of its first file if fileID is empty. The
-// caller must close the result.
-func (s *Service) OpenFile(ctx context.Context, member auth.Member, listing Listing, fileID string) (*ravelry.Download, error) {
+// OpenPatternFile starts the download of a pattern's file, or of its first file if fileID is empty.
+// The caller must close the result.
+func (s *Service) OpenPatternFile(ctx context.Context, member auth.Member, patternID int64, fileID string) (*ravelry.Download, error) {
+	listing, err := s.openPatternListing(ctx, member, patternID)
+	if err != nil {
+		return nil, err
+	}
+	if listing.openDownload != nil && listing.findFile(fileID) >= 0 {
+		return listing.openDownload, nil
+	}
+	listing.closeDownload()
+	return s.openFile(ctx, member, listing, fileID)
+}
+
+// OpenVolumeFile is OpenPatternFile for a volume in the member's library.
+func (s *Service) OpenVolumeFile(ctx context.Context, member auth.Member, volumeID int64, fileID string) (*ravelry.Download, error) {
+	listing, err := s.GetVolumeListing(ctx, member, volumeID)
+	if err != nil {
+		return nil, err
+	}
+	return s.openFile(ctx, member, listing, fileID)
+}
+
+func (s *Service) openFile(ctx context.Context, member auth.Member, listing Listing, fileID string) (*ravelry.Download, error) {
 	if listing.Access == api.PdfAccessPurchase {
 		return nil, apperror.New(apperror.PurchaseRequired, "the pattern is not in the member's library")
 	}
-	index := slices.IndexFunc(listing.Files, func(file api.PdfFile) bool { return fileID == "" || file.ID == fileID })
+	index := listing.findFile(fileID)
 	if index < 0 {
 		return nil, apperror.New(apperror.NotFound, "no PDF matches fileId")
 	}
