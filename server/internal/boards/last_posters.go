@@ -18,7 +18,7 @@ import (
 
 const (
 	lastPostersLifetime  = 24 * time.Hour
-	maxConcurrentLookups = 4
+	maxConcurrentLookups = 10
 )
 
 // A revision is "TOPIC_ID:POST_COUNT". Its last poster never changes, so it is the cache field.

@@ -17,7 +17,9 @@ import (
 
 const (
 	upstreamPageSize = 100
-	maxParallelCalls = 5
+	// parallelPageCount is low because the last round also requests pages past the end.
+	parallelPageCount  = 5
+	maxParallelDetails = 10
 	// maxUpstreamPages ends the paging if Ravelry never returns a last page.
 	maxUpstreamPages = 200
 )
@@ -39,7 +41,7 @@ func (s *Service) ListEntries(ctx context.Context, member auth.Member) ([]api.St
 	// An edit on Ravelry during the paging can shift a row onto a second page.
 	isListed := map[ravelry.Int]bool{}
 	// The page count is unknown and most stashes fit one page, so the first is read alone.
-	for firstPage, pageCount := 1, 1; firstPage <= maxUpstreamPages; firstPage, pageCount = firstPage+pageCount, maxParallelCalls {
+	for firstPage, pageCount := 1, 1; firstPage <= maxUpstreamPages; firstPage, pageCount = firstPage+pageCount, parallelPageCount {
 		pages, errs := s.getPages(ctx, member, firstPage, pageCount)
 		for index, page := range pages {
 			if errs[index] != nil {
@@ -88,7 +90,7 @@ func (s *Service) GetDetail(ctx context.Context, member auth.Member, id int64) (
 func (s *Service) ListDetails(ctx context.Context, member auth.Member, ids []int64) ([]api.StashDetail, error) {
 	details := make([]api.StashDetail, len(ids))
 	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(maxParallelCalls)
+	group.SetLimit(maxParallelDetails)
 	for index, id := range ids {
 		group.Go(func() (err error) {
 			details[index], err = s.GetDetail(ctx, member, id)
