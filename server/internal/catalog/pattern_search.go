@@ -30,9 +30,6 @@ func (s *Service) SearchPatterns(ctx context.Context, token string, params api.S
 	if err := cmp.Or(queryErr, cursorErr, limitsErr); err != nil {
 		return nil, err
 	}
-	if err := s.checkCategories(ctx, token, query.Categories); err != nil {
-		return nil, err
-	}
 	if len(limits) == 0 {
 		query.Page = start.page
 		return s.getPatternPageJSON(ctx, token, query)
@@ -59,6 +56,10 @@ func (s *Service) getPatternPageJSON(ctx context.Context, token string, query ra
 }
 
 func (s *Service) loadPatternPage(ctx context.Context, token string, query ravelry.PatternQuery) (api.PatternPage, error) {
+	// The check reads the whole category tree, so only a cache miss pays for it.
+	if err := s.checkCategories(ctx, token, query.Categories); err != nil {
+		return api.PatternPage{}, err
+	}
 	ids, paginator, err := s.ravelry.SearchPatterns(ctx, token, query)
 	if err != nil {
 		return api.PatternPage{}, err

@@ -1,11 +1,13 @@
 package ravelry
 
 import (
+	"bytes"
 	"encoding/json"
 	"math"
 	"strconv"
 	"strings"
 	"time"
+	"unicode/utf8"
 )
 
 // Ravelry sends numbers as strings and strings as numbers, and marks an absent value with null or
@@ -61,6 +63,10 @@ func (d *Date) UnmarshalJSON(data []byte) error {
 }
 
 func decodeScalar(data []byte) string {
+	// Most values are strings without an escape. A nested Unmarshal costs several times as much.
+	if bytes.HasPrefix(data, []byte(`"`)) && !bytes.ContainsRune(data, '\\') && utf8.Valid(data) {
+		return string(bytes.TrimSpace(bytes.Trim(data, `"`)))
+	}
 	var text string
 	if json.Unmarshal(data, &text) == nil {
 		return strings.TrimSpace(strings.ReplaceAll(text, "\x00", ""))
