@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatCount } from './text';
+
 const BACKUP_FORMAT = 'woolwren-backup';
 const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 20;
@@ -27,6 +29,11 @@ export type Backup = z.infer<typeof backupSchema>;
 /** `unreadable` holds quarantined values for manual recovery. A restore ignores it. */
 export function formatBackup(backup: Backup, unreadable: Record<string, string>): string {
   return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup, unreadable });
+}
+
+/** Returns the line that a restore's summary has for `count` items, or no line for 0. */
+export function summarizeCount(count: number, singular: string): string[] {
+  return count === 0 ? [] : [formatCount(count, singular)];
 }
 
 function parseJson(text: string): unknown {

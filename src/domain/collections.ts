@@ -11,3 +11,8 @@ export function removeDuplicates<Item>(
     return true;
   });
 }
+
+/** Returns each string of `first`, then of `second`, once. */
+export function joinUnique(first: readonly string[], second: readonly string[]): string[] {
+  return Array.from(new Set([...first, ...second]));
+}

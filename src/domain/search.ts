@@ -13,12 +13,14 @@ export function isQueryTooLong(query: string): boolean {
   return countCharacters(query) > MAX_QUERY_LENGTH;
 }
 
+export function mergeRecentSearches(newer: readonly string[], older: readonly string[]): string[] {
+  const searches = removeDuplicates([...newer, ...older], (search) => search.toLowerCase());
+  return searches.slice(0, MAX_RECENT_SEARCH_COUNT);
+}
+
 /** Puts `text` first, replacing an entry that differs only in case or spacing. */
 export function addRecentSearch(recentSearches: readonly string[], text: string): string[] {
   const query = normalizeQuery(text);
   if (query === '' || isQueryTooLong(query)) return [...recentSearches];
-  return removeDuplicates([query, ...recentSearches], (search) => search.toLowerCase()).slice(
-    0,
-    MAX_RECENT_SEARCH_COUNT,
-  );
+  return mergeRecentSearches([query], recentSearches);
 }

@@ -5,6 +5,16 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** `maxLength` is in code points, which never outnumber the UTF-16 units of `text.length`. */
+export function isWithinLength(text: string, maxLength: number): boolean {
+  return text.length <= maxLength || countCharacters(text) <= maxLength;
+}
+
+/** Trims `text` and replaces each run of whitespace with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
 /** Returns, for example, "1 skein" or "2,000 skeins". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;

@@ -11,13 +11,20 @@ import { exportStores, mergeStores } from './storeBackup';
 
 const BACKUP_TEXT = JSON.stringify(backupFixture, null, 2);
 
-/** A restore takes only the filter order from the pattern search. */
+function getFixtureStore(name, changes) {
+  const { version, state } = backupFixture.stores[name];
+  return { version, state: { ...state, ...changes } };
+}
+
+const { idempotencyKey, ...castOnDraft } =
+  backupFixture.stores['project-drafts'].state.drafts['cast-on/103'];
+
+/** A restore omits the active filters, the selected segment and a project draft's key. */
 const RESTORED_STORES = {
   ...backupFixture.stores,
-  patternSearch: {
-    version: 1,
-    state: expect.objectContaining({ groupOrder: ['weight', 'category', 'craft'] }),
-  },
+  patternSearch: getFixtureStore('patternSearch', { selection: {}, isStashOnly: false }),
+  yarnsTab: getFixtureStore('yarnsTab', { segment: 'stash', selection: {}, companies: [] }),
+  'project-drafts': getFixtureStore('project-drafts', { drafts: { 'cast-on/103': castOnDraft } }),
 };
 
 function launchWithStorageFixture() {
@@ -69,7 +76,8 @@ describe('version 1 device storage', () => {
   });
 
   it('shows none of its account data to another account', () => {
-    const expected = { ...exportStores(), settings: backupFixture.stores.settings };
+    const { settings, counterPreferences } = backupFixture.stores;
+    const expected = { ...exportStores(), settings, counterPreferences };
     launchWithStorageFixture();
 
     activateAccount(2);
@@ -106,6 +114,14 @@ describe('restoring the version 1 backup', () => {
     await restoreText(BACKUP_TEXT);
 
     expect(exportStores()).toEqual(backupFixture.stores);
+  });
+
+  it('summarizes only the kinds of data that the file has', async () => {
+    const text = createBackupText(backupFixture.account);
+
+    const { summary } = await inspectBackup({ sizeBytes: 1, readText: async () => text });
+
+    expect(summary).toEqual(['Appearance and preferences']);
   });
 
   it('accepts a file of exactly 20 MB', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { summarizeCount } from '@/domain/backupFile';
 import { removeDuplicates } from '@/domain/collections';
-import { formatCount } from '@/domain/text';
 
 import { createAccountStore } from './createStore';
 
@@ -23,8 +23,7 @@ export const useBlockedMemberStore = createAccountStore<BlockedMemberState>({
   schema: stateSchema,
   initialState: { usernames: [] },
   merge: (current, restored) => addUsernames(current, restored.usernames),
-  summarize: ({ usernames }) =>
-    usernames.length > 0 ? [formatCount(usernames.length, 'blocked member')] : [],
+  summarize: ({ usernames }) => summarizeCount(usernames.length, 'blocked member'),
 });
 
 export function useIsBlocked(username: string | null | undefined): boolean {

@@ -10,6 +10,7 @@ export const useCounterPreferencesStore = createDeviceStore<CounterPreferences>(
   name: 'counterPreferences',
   schema: preferencesSchema,
   initialState: { hasHaptics: true, keepsScreenOn: true },
+  merge: (_current, restored) => restored,
 });
 
 export function updateCounterPreferences(changes: Partial<CounterPreferences>): void {

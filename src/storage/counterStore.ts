@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { summarizeCount } from '@/domain/backupFile';
 import { mergeCounterStates } from '@/domain/counters/merge';
 import {
   counterStateSchema,
@@ -10,7 +11,6 @@ import {
   type Counter,
   type CounterState,
 } from '@/domain/counters/model';
-import { formatCount } from '@/domain/text';
 
 import { createAccountStore } from './createStore';
 
@@ -19,9 +19,11 @@ export const useCounterStore = createAccountStore<CounterState>({
   schema: counterStateSchema,
   initialState: { projects: {} },
   merge: mergeCounterStates,
-  summarize: ({ projects }) => [
-    formatCount(Object.values(projects).flatMap(({ counters }) => counters).length, 'row counter'),
-  ],
+  summarize: ({ projects }) =>
+    summarizeCount(
+      Object.values(projects).flatMap(({ counters }) => counters).length,
+      'row counter',
+    ),
 });
 
 export function useActiveCounter(projectId: number): Counter {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { summarizeCount } from '@/domain/backupFile';
 import { findBundleByName, removeBundle, removeStaleMemberships } from '@/domain/favorites/bundles';
 import { mergeCollections, mergeFavorite } from '@/domain/favorites/merge';
 import {
@@ -15,7 +16,6 @@ import {
   type ImportReport,
   type RemoteCollection,
 } from '@/domain/favorites/ravelryImport';
-import { formatCount } from '@/domain/text';
 
 import { createAccountStore, getActiveUserId } from './createStore';
 
@@ -25,8 +25,8 @@ export const useFavoritesStore = createAccountStore<Collection>({
   initialState: EMPTY_COLLECTION,
   merge: mergeCollections,
   summarize: ({ favorites, bundles }) => [
-    formatCount(Object.keys(favorites).length, 'favorite'),
-    formatCount(bundles.length, 'bundle'),
+    ...summarizeCount(Object.keys(favorites).length, 'favorite'),
+    ...summarizeCount(bundles.length, 'bundle'),
   ],
 });
 

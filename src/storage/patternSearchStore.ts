@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 
-import { addRecentSearch } from '@/domain/search';
+import { addRecentSearch, mergeRecentSearches } from '@/domain/search';
 
 import { createAccountStore } from './createStore';
 
@@ -43,8 +43,13 @@ export const usePatternSearchStore = createAccountStore<PatternSearchState>({
   name: 'patternSearch',
   schema: patternSearchSchema,
   initialState: { ...NO_FILTERS, groupOrder: [], sort: 'best', layout: 'list', recentSearches: [] },
-  merge: (current, { groupOrder }) =>
-    groupOrder.length > 0 ? { ...current, groupOrder } : current,
+  merge: (current, { groupOrder, sort, layout, recentSearches }) => ({
+    ...current,
+    groupOrder: groupOrder.length > 0 ? groupOrder : current.groupOrder,
+    sort,
+    layout,
+    recentSearches: mergeRecentSearches(current.recentSearches, recentSearches),
+  }),
   summarize: ({ groupOrder }) => (groupOrder.length > 0 ? ['Filter order'] : []),
 });
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { summarizeCount } from '@/domain/backupFile';
+
 import { createAccountStore } from './createStore';
 
 const patternSizeSchema = z.object({ sizeLabelsByPatternId: z.record(z.string(), z.string()) });
@@ -11,6 +13,8 @@ const usePatternSizeStore = createAccountStore<z.infer<typeof patternSizeSchema>
   merge: (current, restored) => ({
     sizeLabelsByPatternId: { ...restored.sizeLabelsByPatternId, ...current.sizeLabelsByPatternId },
   }),
+  summarize: ({ sizeLabelsByPatternId }) =>
+    summarizeCount(Object.keys(sizeLabelsByPatternId).length, 'chosen pattern size'),
 });
 
 /** Returns the label of the size that the member last picked for `patternId`. */

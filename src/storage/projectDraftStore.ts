@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { summarizeCount } from '@/domain/backupFile';
 import { projectFormValuesSchema } from '@/domain/projectForm';
 
 import { createAccountStore } from './createStore';
@@ -15,11 +16,24 @@ const draftSchema = z.object({
 
 export type ProjectDraft = z.infer<typeof draftSchema>;
 
+type Drafts = Record<string, ProjectDraft>;
+
+/** The project may have been created since the backup, and a repeated key would overwrite it. */
+function removeIdempotencyKeys(drafts: Drafts): Drafts {
+  return Object.fromEntries(
+    Object.entries(drafts).map(([draftKey, { idempotencyKey, ...draft }]) => [draftKey, draft]),
+  );
+}
+
 /** Unsaved Cast on and Edit forms, by a key that names the form. */
-export const useProjectDraftStore = createAccountStore<{ drafts: Record<string, ProjectDraft> }>({
+export const useProjectDraftStore = createAccountStore<{ drafts: Drafts }>({
   name: 'project-drafts',
   schema: z.object({ drafts: z.record(z.string(), draftSchema) }),
   initialState: { drafts: {} },
+  merge: (current, restored) => ({
+    drafts: { ...removeIdempotencyKeys(restored.drafts), ...current.drafts },
+  }),
+  summarize: ({ drafts }) => summarizeCount(Object.keys(drafts).length, 'project draft'),
 });
 
 export function findDraft(draftKey: string): ProjectDraft | undefined {

@@ -8,6 +8,7 @@ export const useProjectListStore = createAccountStore<{ sort: ProjectSort }>({
   name: 'project-list',
   schema: z.object({ sort: z.enum(PROJECT_SORTS) }),
   initialState: { sort: 'active' },
+  merge: (_current, restored) => restored,
 });
 
 export function setProjectSort(sort: ProjectSort): void {

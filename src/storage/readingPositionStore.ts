@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { summarizeCount } from '@/domain/backupFile';
 import {
   INITIAL_POSITION,
   mergePositions,
@@ -7,7 +8,6 @@ import {
   type ReadingPosition,
   type ReadingPositions,
 } from '@/domain/readingPositions';
-import { formatCount } from '@/domain/text';
 
 import { createAccountStore } from './createStore';
 
@@ -18,10 +18,8 @@ export const useReadingPositionStore = createAccountStore<{ positions: ReadingPo
   merge: (current, restored) => ({
     positions: mergePositions(current.positions, restored.positions),
   }),
-  summarize: ({ positions }) => {
-    const positionCount = Object.keys(positions).length;
-    return positionCount === 0 ? [] : [formatCount(positionCount, 'PDF reading position')];
-  },
+  summarize: ({ positions }) =>
+    summarizeCount(Object.keys(positions).length, 'PDF reading position'),
 });
 
 export function updateReadingPosition(key: string, changes: Partial<ReadingPosition>): void {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatCount } from '@/domain/text';
+import { summarizeCount } from '@/domain/backupFile';
 
 import { createAccountStore } from './createStore';
 
@@ -28,10 +28,8 @@ export const useReplyDraftStore = createAccountStore<ReplyDraftState>({
   merge: (current, restored) => ({
     draftsByTopicId: { ...restored.draftsByTopicId, ...current.draftsByTopicId },
   }),
-  summarize: ({ draftsByTopicId }) => {
-    const draftCount = Object.keys(draftsByTopicId).length;
-    return draftCount > 0 ? [formatCount(draftCount, 'reply draft')] : [];
-  },
+  summarize: ({ draftsByTopicId }) =>
+    summarizeCount(Object.keys(draftsByTopicId).length, 'reply draft'),
 });
 
 export function getReplyDraft(topicId: number): ReplyDraft {

@@ -24,7 +24,7 @@ export const useSettingsStore = createDeviceStore<Settings>({
     lengthUnit: 'yards',
   },
   merge: (_current, restored) => restored,
-  summarize: () => ['Appearance and units'],
+  summarize: () => ['Appearance and preferences'],
 });
 
 export function updateSettings(changes: Partial<Settings>): void {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { addRecentSearch } from '@/domain/search';
+import { addRecentSearch, mergeRecentSearches } from '@/domain/search';
 import { STASH_SORTS } from '@/domain/stashList';
 
 import { createAccountStore } from './createStore';
@@ -28,6 +28,12 @@ export const useYarnsTabStore = createAccountStore<YarnsTabState>({
     companies: [],
     recentSearches: [],
   },
+  merge: (current, { stashSort, searchSort, recentSearches }) => ({
+    ...current,
+    stashSort,
+    searchSort,
+    recentSearches: mergeRecentSearches(current.recentSearches, recentSearches),
+  }),
 });
 
 export function updateYarnsTab(changes: Partial<YarnsTabState>): void {

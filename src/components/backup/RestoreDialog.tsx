@@ -19,7 +19,6 @@ interface RestoreDialogProps {
 export function RestoreDialog({ backup, onConfirm, onCancel }: RestoreDialogProps): ReactElement {
   const account = useAccount();
   const date = formatCalendarDate(toCalendarDate(new Date(backup.createdAt)));
-  const nonEmptyLines = backup.summary.filter((line) => !line.startsWith('0 '));
   return (
     <ConfirmDialog
       isVisible
@@ -36,7 +35,7 @@ export function RestoreDialog({ backup, onConfirm, onCancel }: RestoreDialogProp
         />
       )}
       <View className="gap-2 rounded-field bg-background p-3">
-        {nonEmptyLines.map((line) => (
+        {backup.summary.map((line) => (
           <View key={line} className="flex-row items-center gap-2.5">
             <Icon icon={CheckIcon} size={18} color="accent" />
             <AppText className="flex-1">{line}</AppText>

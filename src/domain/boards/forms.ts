@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCharacters, formatCount } from '../text';
+import { collapseWhitespace, formatCount, isWithinLength } from '../text';
 
 export const MAX_REPLY_LENGTH = 20_000;
 export const MAX_REPORT_DETAILS_LENGTH = 1_000;
@@ -12,7 +12,7 @@ function createTextSchema(maxLength: number): z.ZodString {
     .string()
     .trim()
     .refine(
-      (text) => countCharacters(text) <= maxLength,
+      (text) => isWithinLength(text, maxLength),
       `Shorten this to ${formatCount(maxLength, 'character')} or fewer.`,
     );
 }
@@ -38,6 +38,5 @@ export type SupportValues = z.infer<typeof supportSchema>;
 
 /** Ignores differences in whitespace, which Ravelry may normalize. */
 export function isSameText(first: string, second: string): boolean {
-  const normalize = (text: string): string => text.trim().replace(/\s+/g, ' ');
-  return normalize(first) === normalize(second);
+  return collapseWhitespace(first) === collapseWhitespace(second);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { isWithinLength } from '../text';
 import {
-  isWithinLength,
   MAX_BUNDLE_NAME_LENGTH,
   normalizeName,
   toMatchKey,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { formatCount } from '../text';
-import { isWithinLength, MAX_NOTE_LENGTH } from './model';
+import { formatCount, isWithinLength } from '../text';
+import { MAX_NOTE_LENGTH } from './model';
 import { addTags, getTagsError } from './tags';
 
 export function normalizeNote(text: string): string {

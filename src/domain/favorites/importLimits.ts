@@ -1,9 +1,8 @@
 import type { Schemas } from '@/api/client';
 
-import { formatCount } from '../text';
+import { formatCount, isWithinLength } from '../text';
 import { normalizeNote } from './favoriteForm';
 import {
-  isWithinLength,
   MAX_BUNDLE_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_TAG_COUNT,

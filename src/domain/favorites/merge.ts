@@ -1,16 +1,27 @@
-import { removeDuplicates } from '../collections';
+import { joinUnique, removeDuplicates } from '../collections';
+import { isWithinLength } from '../text';
 import { findBundleByName } from './bundles';
-import { MAX_TAG_COUNT, toMatchKey, type Collection, type Favorite } from './model';
+import {
+  MAX_NOTE_LENGTH,
+  MAX_TAG_COUNT,
+  toMatchKey,
+  type Collection,
+  type Favorite,
+} from './model';
 
-export function joinUnique(first: readonly string[], second: readonly string[]): string[] {
-  return Array.from(new Set([...first, ...second]));
+/** Keeps the text of both notes, unless their joined length exceeds MAX_NOTE_LENGTH. */
+function mergeNotes(current: string, incoming: string): string {
+  if (current.includes(incoming)) return current;
+  if (incoming.includes(current)) return incoming;
+  const joined = `${current}\n\n${incoming}`;
+  return isWithinLength(joined, MAX_NOTE_LENGTH) ? joined : current;
 }
 
-/** Adds to `current` what it lacks. Its own note and tags take precedence. */
+/** Adds to `current` what it lacks. At a limit, its own note and tags take precedence. */
 export function mergeFavorite(current: Favorite, incoming: Favorite): Favorite {
   return {
     ...current,
-    note: current.note || incoming.note,
+    note: mergeNotes(current.note, incoming.note),
     tags: joinUnique(current.tags, incoming.tags).slice(0, MAX_TAG_COUNT),
     bundleIds: joinUnique(current.bundleIds, incoming.bundleIds),
   };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCharacters } from '../text';
+import { collapseWhitespace, isWithinLength } from '../text';
 
 export const FAVORITE_KINDS = ['pattern', 'yarn', 'project'] as const;
 export const MAX_TAG_COUNT = 20;
@@ -10,14 +10,9 @@ export const MAX_BUNDLE_NAME_LENGTH = 50;
 
 export type FavoriteKind = (typeof FAVORITE_KINDS)[number];
 
-/** `maxLength` is in code points, which never outnumber the UTF-16 units of `text.length`. */
-export function isWithinLength(text: string, maxLength: number): boolean {
-  return text.length <= maxLength || countCharacters(text) <= maxLength;
-}
-
 /** Returns `text` in NFC form, trimmed, with each run of whitespace replaced by one space. */
 export function normalizeName(text: string): string {
-  return text.normalize('NFC').trim().replace(/\s+/g, ' ');
+  return collapseWhitespace(text.normalize('NFC'));
 }
 
 /** The form in which tags are stored and bundle names are compared. */
@@ -39,6 +34,8 @@ const favoriteSchema = z.object({
   remoteId: z.int(),
   title: z.string(),
   thumbUrl: z.string().optional(),
+  /** A pattern's designer or a yarn's company. */
+  creatorName: z.string().optional(),
   /** Ravelry addresses a project by its owner and id. */
   ownerUsername: z.string().optional(),
   note: createTextSchema(MAX_NOTE_LENGTH),
@@ -73,7 +70,7 @@ export type Bundle = z.infer<typeof bundleSchema>;
 export type Collection = z.infer<typeof collectionSchema>;
 export type FavoriteTarget = Pick<
   Favorite,
-  'kind' | 'remoteId' | 'title' | 'thumbUrl' | 'ownerUsername'
+  'kind' | 'remoteId' | 'title' | 'thumbUrl' | 'creatorName' | 'ownerUsername'
 >;
 
 export const EMPTY_COLLECTION: Collection = {

@@ -1,9 +1,8 @@
 import type { Schemas } from '@/api/client';
 
-import { removeDuplicates } from '../collections';
+import { joinUnique, removeDuplicates } from '../collections';
 import { findBundleByName } from './bundles';
 import { limitBundle, limitFavorite } from './importLimits';
-import { joinUnique } from './merge';
 import { getFavoriteKey, type Collection } from './model';
 
 type RemoteBundle = Schemas['RemoteBundle'] & { items: Schemas['RemoteBundleItem'][] };

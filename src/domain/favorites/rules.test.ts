@@ -127,6 +127,12 @@ describe('the list', () => {
     expect(filterFavorites([shawl, hat], ' MUM chale  lace')).toEqual([shawl]);
   });
 
+  it('finds a designer', () => {
+    const expected = createFavorite({ creatorName: 'North Loft' });
+
+    expect(filterFavorites([shawl, expected], 'loft')).toEqual([expected]);
+  });
+
   it('requires every selected tag', () => {
     expect(filterFavorites([shawl, hat], '', ['lace', 'gift'])).toEqual([hat]);
   });
@@ -140,8 +146,21 @@ describe('merging a backup', () => {
     return mergeCollections(local, backup).favorites['pattern:101'];
   }
 
-  it('keeps the note on the phone', () => {
-    expect(mergeOne({ note: 'New' }, { note: 'Old' }).note).toBe('New');
+  it('keeps both of two different notes, the phone’s first', () => {
+    expect(mergeOne({ note: 'New' }, { note: 'Old' }).note).toBe('New\n\nOld');
+  });
+
+  it.each([
+    ['For Mum, size M', 'For Mum'],
+    ['For Mum', 'For Mum, size M'],
+  ])('keeps only the note that contains the other (case %#)', (current, restored) => {
+    expect(mergeOne({ note: current }, { note: restored }).note).toBe('For Mum, size M');
+  });
+
+  it('keeps the phone’s note if both would exceed the limit', () => {
+    const expected = 'a'.repeat(10_000);
+
+    expect(mergeOne({ note: expected }, { note: 'Old' }).note).toBe(expected);
   });
 
   it('fills an empty note', () => {

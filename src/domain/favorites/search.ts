@@ -1,13 +1,13 @@
-import { normalizeForSearch } from '../textSearch';
+import { normalizeForSearch, splitSearchWords } from '../textSearch';
 import type { Collection, Favorite } from './model';
 
 const searchTextCache = new WeakMap<Favorite, string>();
 
 function getSearchText(favorite: Favorite): string {
-  const { title, ownerUsername = '', note, tags } = favorite;
+  const { title, creatorName = '', ownerUsername = '', note, tags } = favorite;
   const text =
     searchTextCache.get(favorite) ??
-    normalizeForSearch([title, ownerUsername, note, ...tags].join(' '));
+    normalizeForSearch([title, creatorName, ownerUsername, note, ...tags].join(' '));
   searchTextCache.set(favorite, text);
   return text;
 }
@@ -26,7 +26,7 @@ export function filterFavorites(
   query: string,
   tags: readonly string[] = [],
 ): Favorite[] {
-  const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(query);
   return favorites.filter(
     (favorite) =>
       tags.every((tag) => favorite.tags.includes(tag)) &&

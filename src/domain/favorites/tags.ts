@@ -1,5 +1,6 @@
-import { joinUnique } from './merge';
-import { isWithinLength, MAX_TAG_COUNT, MAX_TAG_LENGTH, toMatchKey, type Favorite } from './model';
+import { joinUnique, removeDuplicates } from '../collections';
+import { isWithinLength } from '../text';
+import { MAX_TAG_COUNT, MAX_TAG_LENGTH, toMatchKey, type Favorite } from './model';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -7,7 +8,7 @@ const MAX_SUGGESTION_COUNT = 8;
 export const TAG_SEPARATOR = /[,،、，\r\n]/;
 
 export function normalizeTags(texts: readonly string[]): string[] {
-  return joinUnique([], texts.map(toMatchKey).filter(Boolean));
+  return removeDuplicates(texts.map(toMatchKey).filter(Boolean), String);
 }
 
 /** Returns `tags` with the tags in the typed `text`. */

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
+import { joinUnique } from '@/domain/collections';
 import { summarizeBundles, type BundleSummary } from '@/domain/favorites/bundles';
-import { joinUnique } from '@/domain/favorites/merge';
 import type { Favorite, FavoriteKind } from '@/domain/favorites/model';
 import { filterFavorites } from '@/domain/favorites/search';
 import { rankTags } from '@/domain/favorites/tags';

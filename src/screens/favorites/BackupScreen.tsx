@@ -24,8 +24,8 @@ function ExportCard(): ReactElement {
         Back up
       </AppText>
       <AppText variant="secondary">
-        Your favorites, bundles, row counters, reply drafts and settings live only on this phone.
-        Save them as one file, somewhere that will outlast it.
+        Your favorites, bundles, row counters, drafts and settings live only on this phone. Save
+        them as one file, somewhere that will outlast it.
       </AppText>
       {error && <Notice tone="danger" message={error} />}
       <Button
@@ -46,8 +46,8 @@ function RestoreCard(): ReactElement {
         Restore
       </AppText>
       <AppText variant="secondary">
-        You’ll see what’s in the file first. Restoring adds what’s missing and keeps the notes
-        you’ve written on this phone. Appearance and filter order come from the backup.
+        You’ll see what’s in the file first. Restoring adds what’s missing and keeps everything
+        you’ve written on this phone. Preferences, such as the theme, come from the backup.
       </AppText>
       {state.status === 'failed' && <Notice tone="danger" message={state.message} />}
       {state.status === 'restored' && (
@@ -86,9 +86,8 @@ export function BackupScreen(): ReactElement {
         <ExportCard />
         <RestoreCard />
         <AppText variant="caption" className="px-1">
-          A backup doesn’t include PDFs, unsaved project edits or photos waiting to upload. Your
-          projects and stash are kept on Ravelry. Anyone who has the file can read your notes, but
-          can’t sign in as you.
+          A backup doesn’t include PDFs or photos waiting to upload. Your projects and stash are
+          kept on Ravelry. Anyone who has the file can read your notes, but can’t sign in as you.
         </AppText>
       </ScreenScrollView>
     </Screen>
