@@ -33,15 +33,24 @@ export function useShouldShowAds(): boolean {
   return useEntitlementStore((state) => state.hasBeenChecked && !state.entitlement?.adFree);
 }
 
+/** The number of results received from the app store, which identifies an outdated check. */
+let resultCount = 0;
+
 export function saveEntitlement(entitlement: Entitlement | null): void {
+  resultCount += 1;
   useEntitlementStore.setState({ entitlement, hasBeenChecked: true });
 }
 
 export async function checkEntitlement(billing: Billing): Promise<void> {
-  const stateAtStart = useEntitlementStore.getState();
-  const entitlement = await billing
-    .getEntitlement()
-    .catch(() => applyExpiry(stateAtStart.entitlement, new Date()));
-  // A purchase or restore that ended in the meantime has the newer result.
-  if (useEntitlementStore.getState() === stateAtStart) saveEntitlement(entitlement);
+  const resultCountAtStart = resultCount;
+  try {
+    const entitlement = await billing.getEntitlement();
+    // A purchase or restore that ended in the meantime has the newer result.
+    if (resultCount === resultCountAtStart) saveEntitlement(entitlement);
+  } catch {
+    useEntitlementStore.setState(({ entitlement }) => ({
+      entitlement: applyExpiry(entitlement, new Date()),
+      hasBeenChecked: true,
+    }));
+  }
 }
