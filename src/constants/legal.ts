@@ -67,8 +67,8 @@ export const PRIVACY_STATEMENT: LegalText = {
     {
       title: 'On this phone',
       paragraphs: [
-        'Your sign-in, in the phone’s secure storage, and copies of what you’ve viewed, for use offline. Signing out removes both.',
-        'Your favorites, bundles, counters, drafts, blocked members, settings, downloaded PDFs and photos waiting to upload. These stay after you sign out.',
+        'Your sign-in, in the phone’s secure storage, and copies of what you’ve viewed, for use offline. Signing out removes both, except the patterns of your downloaded PDFs.',
+        'Your favorites, bundles, counters, drafts, blocked members, recent searches, settings, downloaded PDFs and photos waiting to upload. These stay after you sign out.',
       ],
     },
     {

@@ -17,4 +17,6 @@ export interface Files {
   deleteFile(path: string): Promise<void>;
   /** Deletes recursively. Does nothing if the directory is absent. */
   deleteDirectory(path: string): Promise<void>;
+  /** Deletes the copies that sharing, the pickers, the camera and the image editor leave. */
+  deleteTemporaryFiles(): Promise<void>;
 }

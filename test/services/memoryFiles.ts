@@ -30,5 +30,6 @@ export function createMemoryFiles(): Files {
         if (path.startsWith(`${directoryPath}/`)) contents.delete(path);
       }
     },
+    deleteTemporaryFiles: jest.fn(async () => {}),
   };
 }

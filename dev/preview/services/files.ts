@@ -31,5 +31,7 @@ export function createFiles(store: BlobStore): Files {
       const paths = store.listPaths().filter((path) => path.startsWith(`${directoryPath}/`));
       await Promise.all(paths.map((path) => store.delete(path)));
     },
+    // The browser's temporary files are object URLs, which end with the page.
+    deleteTemporaryFiles: async () => {},
   };
 }

@@ -18,6 +18,7 @@ export function useDeleteData(): ApiMutation<void> {
   async function deleteData(): Promise<void> {
     await api.DELETE('/account/data');
     // The files go first, because a member who is still signed in can retry a failure.
+    await files.deleteTemporaryFiles();
     await files.deleteDirectory(getAccountDirectory(userId));
     await signOut().finally(() => {
       eraseAccountStores(userId);

@@ -34,7 +34,7 @@ export function AboutScreen(): ReactElement {
           <ExplanationRow
             icon={ServerIcon}
             title="On our server"
-            text="Your Ravelry data passes through it. It keeps photos you upload until you delete them, new projects, replies and queue entries for 30 days, and reports and support messages for 90 days."
+            text="Your Ravelry data passes through it. It keeps photos you upload until you delete them, your replies and queue entries for 30 days, and reports and support messages for 90 days."
           />
           <ExplanationRow
             icon={ShieldCheckIcon}

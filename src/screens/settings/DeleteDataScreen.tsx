@@ -19,8 +19,8 @@ import { ExplanationRow } from '@/components/settings/ExplanationRow';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
 import type { RootScreenProps } from '@/navigation/types';
 
-/** Unverified: Ravelry offers account deletion among the settings on this page. */
-function getRavelrySettingsUrl(username: string): string {
+/** The page to which Ravelry's privacy policy directs a member for account deletion. */
+function getProfileEditorUrl(username: string): string {
   return `https://www.ravelry.com/people/${encodeURIComponent(username)}/edit`;
 }
 
@@ -47,7 +47,7 @@ export function DeleteDataScreen({ navigation }: RootScreenProps<'DeleteData'>):
           <ExplanationRow
             icon={ServerIcon}
             title="On our server"
-            text="Its copies of your photos, projects, replies, reports and support messages. To erase what was emailed to our team, contact support."
+            text="Its copies of your photos, replies, queue entries, reports and support messages. To erase what was emailed to our team, contact support."
           />
           <ListRow
             title="Back up first"
@@ -70,9 +70,9 @@ export function DeleteDataScreen({ navigation }: RootScreenProps<'DeleteData'>):
           <ListRow
             role="link"
             title="Delete my Ravelry account"
-            subtitle="Opens your settings on ravelry.com"
+            subtitle="Opens Edit profile on Ravelry. Choose “delete Ravelry account” at the bottom."
             trailing={<Icon icon={ExternalLinkIcon} size={20} />}
-            onPress={() => openLink(getRavelrySettingsUrl(username))}
+            onPress={() => openLink(getProfileEditorUrl(username))}
             className="border-t border-border"
           />
         </Card>

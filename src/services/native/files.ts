@@ -2,6 +2,17 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files } from '../files';
 
+export const SHARED_DIRECTORY_NAME = 'shared';
+
+/** Below the cache directory. All but the first are the output directories of Expo modules. */
+const TEMPORARY_DIRECTORY_NAMES = [
+  SHARED_DIRECTORY_NAME,
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+];
+
 /** The documents directory also holds MMKV's files, so a path must name something below it. */
 function validatePath(path: string): string {
   if (path.split('/').some((segment) => ['', '.', '..'].includes(segment))) {
@@ -39,4 +50,6 @@ export const files: Files = {
   deleteFile: async (path) => deleteIfPresent(resolveFile(path)),
   deleteDirectory: async (path) =>
     deleteIfPresent(new Directory(Paths.document, validatePath(path))),
+  deleteTemporaryFiles: async () =>
+    TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
 };

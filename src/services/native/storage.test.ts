@@ -124,6 +124,15 @@ describe('sharing', () => {
     expect(new Directory(Paths.cache, 'shared').list()).toHaveLength(1);
   });
 
+  test('leaves no copy after deleteTemporaryFiles', async () => {
+    await files.writeText('backup.json', '{}');
+    await sharing.shareFile({ path: 'backup.json', kind: 'json', title: 'Backup' });
+
+    await files.deleteTemporaryFiles();
+
+    expect(new File(shareAsync.mock.calls[0][0]).exists).toBe(false);
+  });
+
   test('shares a URL as the message, the only field that Android sends', async () => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
