@@ -25,7 +25,7 @@ export function LockedNotice({ topicId }: { topicId: number }): ReactElement {
           label="Copy or share your draft"
           variant="secondary"
           size="small"
-          onPress={() => shareText(text)}
+          onPress={() => void shareText(text)}
         />
       )}
     </View>

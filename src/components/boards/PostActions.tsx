@@ -59,8 +59,22 @@ function blockWithUndo(username: string): void {
 export function PostActions({ topic, post, onClose }: PostActionsProps): ReactElement {
   const { userId } = useAccount();
   const shareText = useShareText();
-  const options = usePostOptions(topic, post);
+  const [sharedPost, setSharedPost] = useState<Post | null>(null);
   const [reportedPost, setReportedPost] = useState<Post | null>(null);
+  const menuPost = post ?? sharedPost;
+  const options = usePostOptions(topic, menuPost);
+
+  /** iOS presents the share sheet from the menu, so closing the menu first would dismiss both. */
+  async function sharePost(target: Post): Promise<void> {
+    setSharedPost(target);
+    await shareText(getPostUrl(topic, target.number));
+    setSharedPost(null);
+  }
+
+  function closeMenu(): void {
+    setSharedPost(null);
+    onClose();
+  }
 
   function runAction(action: PostAction, target: Post): void {
     const { id, number, author, body } = target;
@@ -72,7 +86,7 @@ export function PostActions({ topic, post, onClose }: PostActionsProps): ReactEl
           text: action === 'quote' ? appendQuote(text, body) : text,
         }));
       case 'share':
-        return shareText(getPostUrl(topic, number));
+        return void sharePost(target);
       case 'report':
         return setReportedPost(target);
       case 'block':
@@ -84,13 +98,13 @@ export function PostActions({ topic, post, onClose }: PostActionsProps): ReactEl
 
   return (
     <>
-      {post && (
+      {menuPost && (
         <OptionMenu
           isVisible
-          title={`${getAuthorName(post)} #${post.number}`}
+          title={`${getAuthorName(menuPost)} #${menuPost.number}`}
           options={options}
-          onSelect={(action) => runAction(action, post)}
-          onClose={onClose}
+          onSelect={(action) => runAction(action, menuPost)}
+          onClose={closeMenu}
         />
       )}
       {reportedPost && (

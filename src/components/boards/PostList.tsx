@@ -40,7 +40,7 @@ export function PostList({ topic, posts, reader, onMenuPress, ref }: PostListPro
   const { username } = useAccount();
   const { anchorNumber, earlierPage, laterPage } = reader.postWindow;
   const [initialIndex] = useState(() => findInitialIndex(posts, anchorNumber));
-  const refreshControl = usePullToRefresh(reader.refresh);
+  const refreshControl = usePullToRefresh(reader.refreshPosts);
 
   function handleViewableItems({ viewableItems }: { viewableItems: ViewToken<Post>[] }): void {
     const first = viewableItems[0]?.item;

@@ -102,7 +102,7 @@ export function ReplyBox({ topic, inputRef, onSent }: ReplyBoxProps): ReactEleme
           label={hasErrorCode(form.error, 'outcome_unknown') ? 'Retry' : 'Send'}
           isLoading={form.isSending}
           disabled={!form.canSend}
-          onPress={form.send}
+          onPress={form.sendReply}
           className="min-w-[92px] px-3"
         />
       </View>

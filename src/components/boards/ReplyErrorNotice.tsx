@@ -18,16 +18,16 @@ interface ReplyErrorNoticeProps {
 
 /** Shown in the reply box, because the keyboard would cover a toast. */
 export function ReplyErrorNotice({ error, onDismiss }: ReplyErrorNoticeProps): ReactElement {
-  const { isPending, startSignIn } = useSignIn();
+  const { isPending, notice, startSignIn } = useSignIn(onDismiss);
   if (hasErrorCode(error, 'scope_missing')) {
     return (
-      <Notice tone="warning" message={SCOPE_MESSAGE} className="mt-3">
+      <Notice tone="warning" message={notice?.message ?? SCOPE_MESSAGE} className="mt-3">
         <Button
           label="Allow posting"
           variant="surface"
           size="small"
           isLoading={isPending}
-          onPress={() => void startSignIn().then(onDismiss)}
+          onPress={() => void startSignIn()}
         />
       </Notice>
     );

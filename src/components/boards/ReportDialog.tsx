@@ -53,7 +53,7 @@ export function ReportDialog({ topic, post, onClose }: ReportDialogProps): React
       isLoading={form.isSending}
       onCancel={onClose}
       onClose={form.hasDetails ? Keyboard.dismiss : onClose}
-      onConfirm={form.send}
+      onConfirm={form.sendReport}
     >
       <View role="radiogroup" aria-label="Reason" className="flex-row flex-wrap gap-x-2">
         {REASONS.map(({ value, label }) => (

@@ -49,7 +49,7 @@ export function TopicHeader({ topic, firstUnreadNumber, onJump }: TopicHeaderPro
             <IconButton
               icon={Share2Icon}
               label="Share topic"
-              onPress={() => shareText(topic.webUrl)}
+              onPress={() => void shareText(topic.webUrl)}
             />
           </>
         }

@@ -24,7 +24,7 @@ export interface ReplyForm extends Omit<ReplySender, 'sendDraft'> {
   formatSelection: (format: TextFormat) => void;
   togglePreview: () => void;
   removeParent: () => void;
-  send: () => void;
+  sendReply: () => void;
 }
 
 /** The reply box. The stored draft is its source of truth, so no keystroke can be lost. */
@@ -80,6 +80,6 @@ export function useReplyForm(topicId: number, onSent: (post: Post) => void): Rep
     formatSelection,
     togglePreview: () => setIsPreviewing(!isPreviewing),
     removeParent: () => updateReplyDraft(userId, topicId, () => ({ parent: null })),
-    send: () => void handleSubmit(sendDraft)(),
+    sendReply: () => void handleSubmit(sendDraft)(),
   };
 }

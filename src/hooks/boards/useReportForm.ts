@@ -13,7 +13,7 @@ export interface ReportForm {
   isSending: boolean;
   isSent: boolean;
   errorMessage: string | null;
-  send: () => void;
+  sendReport: () => void;
 }
 
 /** Reports and support requests have an hourly limit, which a moment's wait does not lift. */
@@ -46,6 +46,6 @@ export function useReportForm(topicId: number, postNumber: number): ReportForm {
     isSending: isPending,
     isSent,
     errorMessage: error && getOperatorMailError(error),
-    send: () => void handleSubmit((values) => submit(values))(),
+    sendReport: () => void handleSubmit((values) => submit(values))(),
   };
 }

@@ -16,7 +16,7 @@ export interface SupportForm {
   isSending: boolean;
   sentValues: SupportValues | null;
   errorMessage: string | null;
-  send: () => void;
+  sendMessage: () => void;
 }
 
 export function useSupportForm(): SupportForm {
@@ -44,6 +44,6 @@ export function useSupportForm(): SupportForm {
     isSending: isPending,
     sentValues,
     errorMessage: error && getOperatorMailError(error),
-    send: () => void handleSubmit((values) => submit(values))(),
+    sendMessage: () => void handleSubmit((values) => submit(values))(),
   };
 }

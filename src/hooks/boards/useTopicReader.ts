@@ -31,7 +31,7 @@ export interface TopicReader {
   handleVisiblePosts: (firstPostNumber: number, lastPostNumber: number) => void;
   /** Scrolls to the end if the topic's last post is on screen. */
   keepEndVisible: () => void;
-  refresh: () => Promise<unknown>;
+  refreshPosts: () => Promise<unknown>;
 }
 
 /** The reader's position in a topic. `listRef` is the list that shows `postWindow`. */
@@ -105,7 +105,7 @@ export function useTopicReader(
     }
   }
 
-  function refresh(): Promise<unknown> {
+  function refreshPosts(): Promise<unknown> {
     const visiblePage = getPostPage(visibleNumbers.current.first);
     const queryKeys = [
       topicKeys.getTopicKey(topic.id),
@@ -125,6 +125,6 @@ export function useTopicReader(
     showOwnReply,
     handleVisiblePosts,
     keepEndVisible,
-    refresh,
+    refreshPosts,
   };
 }

@@ -1,7 +1,7 @@
 import { useServices } from '@/services';
 
-/** Returns a function that opens the share sheet with a link or other text. */
-export function useShareText(): (text: string) => void {
+/** Returns a function that opens the share sheet. On iOS it resolves when the sheet has closed. */
+export function useShareText(): (text: string) => Promise<void> {
   const { sharing, crashReporter } = useServices();
-  return (text) => void sharing.shareText(text).catch(crashReporter.reportError);
+  return (text) => sharing.shareText(text).catch(crashReporter.reportError);
 }

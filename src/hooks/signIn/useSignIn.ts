@@ -43,7 +43,7 @@ export interface SignInState {
   startSignIn: () => Promise<void>;
 }
 
-export function useSignIn(): SignInState {
+export function useSignIn(onSignedIn?: () => void): SignInState {
   const services = useServices();
   const sessionManager = useSessionManager();
   const isExpired = useSessionStatus() === 'expired';
@@ -58,7 +58,8 @@ export function useSignIn(): SignInState {
     setFailureNotice(null);
     try {
       const outcome = await signIn(services, sessionManager);
-      if (outcome !== 'approved') setFailureNotice(FAILURE_NOTICES[outcome]);
+      if (outcome === 'approved') onSignedIn?.();
+      else setFailureNotice(FAILURE_NOTICES[outcome]);
     } catch (error) {
       if (!(error instanceof ApiError)) services.crashReporter.reportError(error);
       const message = isConnectionError(error) ? OFFLINE_MESSAGE : getErrorMessage(error);

@@ -16,9 +16,16 @@ import { useSupportForm } from '@/hooks/boards/useSupportForm';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function SupportScreen({ navigation }: RootScreenProps<'Support'>): ReactElement {
-  const { control, guard, isSending, sentValues, errorMessage, send } = useSupportForm();
+  const { control, guard, isSending, sentValues, errorMessage, sendMessage } = useSupportForm();
   return (
-    <Screen header={<StackHeader title="Contact support" banner={<ConnectionBanner />} />}>
+    <Screen
+      header={
+        <StackHeader
+          title="Contact support"
+          banner={<ConnectionBanner message="Connect to send" />}
+        />
+      }
+    >
       {sentValues ? (
         <EmptyState
           icon={MailCheckIcon}
@@ -35,7 +42,12 @@ export function SupportScreen({ navigation }: RootScreenProps<'Support'>): React
           actions={
             <>
               {errorMessage && <Notice tone="danger" message={errorMessage} className="w-full" />}
-              <Button label="Send message" isLoading={isSending} onPress={send} className="grow" />
+              <Button
+                label="Send message"
+                isLoading={isSending}
+                onPress={sendMessage}
+                className="grow"
+              />
             </>
           }
         >

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { failWith, NO_RESPONSE, renderApp } from '../../../test/app';
 import { createTopicStub, renderTopic, TOPIC_ID } from '../../../test/boards/topicStub';
@@ -43,6 +43,18 @@ describe('lists', () => {
 
     expect(await findButton('January sock-along, 1 new, Pinned, Locked, 1 reply')).toBeVisible();
   });
+});
+
+test('a post’s menu stays open until the share sheet has closed', async () => {
+  const app = await renderTopic();
+  let closeSheet;
+  app.services.sharing.shareText.mockReturnValue(new Promise((resolve) => (closeSheet = resolve)));
+  await choosePostAction(app, 'Share link');
+  expect(screen.getByText('Share link')).toBeVisible();
+
+  await act(async () => closeSheet());
+
+  expect(screen.queryByText('Share link')).toBeNull();
 });
 
 describe('reporting', () => {

@@ -181,6 +181,18 @@ test('a missing scope is explained, and keeps the session and the draft', async 
   expect(await findInput()).toHaveDisplayValue('Thanks!');
 });
 
+test('an unfinished consent to posting is explained and can be repeated', async () => {
+  const app = await renderTopic();
+  app.api.on(CREATE_POST_ROUTE, failWith(403, 'scope_missing'));
+  app.api.on('POST /auth/start', { authorizationUrl: 'https://ravelry.test/auth', state: 'a' });
+  await sendReply(app, 'Thanks!');
+
+  await app.user.press(await findButton('Allow posting'));
+
+  expect(await screen.findByText(/sign-in page was closed/)).toBeVisible();
+  expect(await findButton('Allow posting')).toBeEnabled();
+});
+
 test('a locked topic says so in place of the reply box', async () => {
   await renderTopic(createTopicStub({ isLocked: true }));
 
