@@ -2643,6 +2643,9 @@ components:
           type: string
         thumbUrl:
           type: string
+        creatorName:
+          type: string
+          description: A pattern's designer or a yarn's company.
         ownerUsername:
           type: string
           description: Present for a project.

@@ -75,6 +75,7 @@ components:
         remoteId: { type: integer, format: int64 }
         title: { type: string }
         thumbUrl: { type: string }
+        creatorName: { type: string, description: A pattern's designer or a yarn's company. }
         ownerUsername: { type: string, description: Present for a project. }
         note: { type: string }
         tags: { type: array, items: { type: string } }

@@ -39,12 +39,13 @@ func toFavoritePage(response ravelry.BookmarkPage, page int) api.RemoteFavoriteP
 
 func toFavorite(bookmark ravelry.Bookmark, kind api.FavoriteKind) api.RemoteFavorite {
 	favorite := api.RemoteFavorite{
-		Kind:     kind,
-		RemoteID: int64(bookmark.Item.ID),
-		Title:    cmp.Or(string(bookmark.Item.Name), "Untitled "+string(kind)),
-		ThumbURL: nullable.String(bookmark.Item.FirstPhoto.GetThumbURL()),
-		Note:     string(bookmark.Comment),
-		Tags:     strings.Fields(string(bookmark.TagList)),
+		Kind:        kind,
+		RemoteID:    int64(bookmark.Item.ID),
+		Title:       cmp.Or(string(bookmark.Item.Name), "Untitled "+string(kind)),
+		ThumbURL:    nullable.String(bookmark.Item.FirstPhoto.GetThumbURL()),
+		CreatorName: nullable.String(cmp.Or(bookmark.Item.Author.Name, bookmark.Item.CompanyName)),
+		Note:        string(bookmark.Comment),
+		Tags:        strings.Fields(string(bookmark.TagList)),
 	}
 	if kind == api.FavoriteKindProject {
 		favorite.OwnerUsername = nullable.String(bookmark.Item.User.Username)

@@ -50,6 +50,15 @@ func TestProjectFavoriteNamesItsOwner(t *testing.T) {
 	assert.NotNil(t, items[index].OwnerUsername)
 }
 
+func TestPatternAndYarnFavoritesNameTheirCreator(t *testing.T) {
+	items := getPage(t, signInAs(t, "wren"), "1").Items
+
+	for _, kind := range []api.FavoriteKind{api.FavoriteKindPattern, api.FavoriteKindYarn} {
+		index := slices.IndexFunc(items, func(item api.RemoteFavorite) bool { return item.Kind == kind })
+		assert.NotNil(t, items[index].CreatorName, kind)
+	}
+}
+
 func TestPagingEndsAtTheLastPage(t *testing.T) {
 	client := signInAs(t, "hoarder")
 

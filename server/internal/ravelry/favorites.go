@@ -23,12 +23,14 @@ type Bookmark struct {
 	CreatedAt Timestamp      `json:"created_at"`
 }
 
-// BookmarkedItem holds the fields that patterns, yarns and projects share, and a project's owner.
+// BookmarkedItem holds the fields that patterns, yarns and projects share, and the creator of each.
 type BookmarkedItem struct {
-	ID         Int    `json:"id"`
-	Name       Text   `json:"name"`
-	FirstPhoto *Photo `json:"first_photo"`
-	User       User   `json:"user"`
+	ID          Int         `json:"id"`
+	Name        Text        `json:"name"`
+	FirstPhoto  *Photo      `json:"first_photo"`
+	User        User        `json:"user"`
+	Author      NamedRecord `json:"pattern_author"`
+	CompanyName Text        `json:"yarn_company_name"`
 }
 
 // BookmarkPage is one page of a member's favorites.

@@ -20,6 +20,7 @@ interface FavoriteButtonProps {
   remoteId: number;
   title: string;
   thumbUrl: string | null | undefined;
+  creatorName?: string | null;
   /** Required for a project. */
   ownerUsername?: string;
   variant?: IconButtonVariant;
@@ -33,6 +34,7 @@ export function FavoriteButton({
   remoteId,
   title,
   thumbUrl,
+  creatorName,
   ownerUsername,
   variant = 'plain',
   isCompact = false,
@@ -44,7 +46,14 @@ export function FavoriteButton({
   const isFavorite = useFavoritesStore(({ favorites }) => favoriteKey in favorites);
 
   function addToFavorites(): void {
-    addFavorite({ kind, remoteId, title, thumbUrl: thumbUrl || undefined, ownerUsername });
+    addFavorite({
+      kind,
+      remoteId,
+      title,
+      thumbUrl: thumbUrl || undefined,
+      creatorName: creatorName || undefined,
+      ownerUsername,
+    });
     // A detail screen shows a larger photo, so the thumbnail may not be cached for offline use yet.
     if (thumbUrl) void Image.prefetch(thumbUrl, 'disk');
     showToast({

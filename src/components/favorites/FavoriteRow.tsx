@@ -19,7 +19,7 @@ export const FavoriteRow = memo(function FavoriteRow({
   favorite: Favorite;
 }): ReactElement {
   const navigation = useNavigation();
-  const { kind, remoteId, title, thumbUrl, ownerUsername, note, tags } = favorite;
+  const { kind, remoteId, title, thumbUrl, creatorName, ownerUsername, note, tags } = favorite;
 
   function openDetail(): void {
     if (kind === 'pattern') navigation.navigate('PatternDetail', { patternId: remoteId });
@@ -67,6 +67,7 @@ export const FavoriteRow = memo(function FavoriteRow({
         remoteId={remoteId}
         title={title}
         thumbUrl={thumbUrl}
+        creatorName={creatorName}
         ownerUsername={ownerUsername}
         isCompact
         className="absolute right-1 top-1"

@@ -7,8 +7,9 @@ import type { Favorite } from '@/domain/favorites/model';
 
 const KIND_LABELS = { pattern: 'Pattern', yarn: 'Yarn', project: 'Project' };
 
-export function formatKind({ kind, ownerUsername }: Favorite): string {
-  return ownerUsername ? `${KIND_LABELS[kind]} by ${ownerUsername}` : KIND_LABELS[kind];
+export function formatKind({ kind, creatorName, ownerUsername }: Favorite): string {
+  const credit = creatorName ?? ownerUsername;
+  return credit ? `${KIND_LABELS[kind]} by ${credit}` : KIND_LABELS[kind];
 }
 
 interface FavoriteSummaryProps {

@@ -3,7 +3,6 @@ import ArchiveIcon from 'lucide-react-native/icons/archive';
 import CloudDownloadIcon from 'lucide-react-native/icons/cloud-download';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import SearchIcon from 'lucide-react-native/icons/search';
-import SearchXIcon from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
 import { Chip } from '@/components/common/Chip';
@@ -39,7 +38,8 @@ export function FavoritesHeader({ tab }: { tab: FavoritesTab }): ReactElement {
         actions={
           <>
             <IconButton
-              icon={isSearching ? SearchXIcon : SearchIcon}
+              icon={SearchIcon}
+              variant={isSearching ? 'tinted' : 'plain'}
               label={isSearching ? 'Close search' : 'Search'}
               onPress={() => tab.setSearchText(isSearching ? null : '')}
             />

@@ -116,6 +116,7 @@ export const PatternItem = memo(function PatternItem({
           kind="pattern"
           remoteId={pattern.id}
           title={pattern.name}
+          creatorName={pattern.designerName}
           thumbUrl={pattern.thumbUrl}
           isCompact
           variant={layout === 'grid' ? 'round' : 'plain'}

@@ -49,7 +49,12 @@ export function FavoritesImportScreen({
   };
   return (
     <Screen
-      header={<StackHeader title="Import from Ravelry" banner={<ConnectionBanner />} />}
+      header={
+        <StackHeader
+          title="Import from Ravelry"
+          banner={<ConnectionBanner message="Connect to import" />}
+        />
+      }
       footer={
         <BottomActionBar>
           <Button {...buttons[state.status]} className="grow" />

@@ -63,10 +63,13 @@ function FavoriteList({ tab }: { tab: FavoritesTab }): ReactElement {
 function BundleGrid({ tab }: { tab: FavoritesTab }): ReactElement {
   const { bundles } = tab;
   const [isCreating, setIsCreating] = useState(false);
+  const listRef = useRef<FlashListRef<BundleSummary>>(null);
+  useScrollToTop(listRef);
   const columnCount = useContentWidth() >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
   return (
     <>
       <DataList
+        ref={listRef}
         items={bundles}
         getKey={getBundleId}
         renderItem={renderBundleCard}
