@@ -3,6 +3,7 @@ package fakeravelry
 import (
 	"bytes"
 	"crypto/sha256"
+	"encoding/hex"
 	"fmt"
 	"image"
 	"image/jpeg"
@@ -44,16 +45,16 @@ func (s *Server) registerImageRoutes() {
 // buildPhotoURL varies like Ravelry's URLs, so that payloads compress alike: the upload id is
 // unrelated to the photo id, and each size is on either of two shards.
 func (s *Server) buildPhotoURL(p photo, size string) string {
-	uploadID := hashText(strconv.Itoa(p.ID)) % 1_000_000_000
-	shard := imageShards[hashText(fmt.Sprint(uploadID, size))%7%len(imageShards)]
-	return fmt.Sprintf("%s/%s/uploads/%s/%d/%s_%s.jpg", s.config.PublicURL, shard, p.Owner.Username, uploadID, p.Image, size)
+	uploadID := strconv.Itoa(hashText(strconv.Itoa(p.ID)) % 1_000_000_000)
+	shard := imageShards[hashText(uploadID+size)%len(imageShards)]
+	return strings.Join([]string{s.config.PublicURL, shard, "uploads", p.Owner.Username, uploadID, p.Image + "_" + size + ".jpg"}, "/")
 }
 
 // buildShelvedURL has a digest that no client reads. It replaces the variety that the seed's few
 // designers and yarns lack, so that a batch of patterns is as large after gzip as a recorded one.
 func (s *Server) buildShelvedURL(p photo) string {
 	digest := sha256.Sum256([]byte(strconv.Itoa(p.ID)))
-	return fmt.Sprintf("%s?%x", s.buildPhotoURL(p, "small"), digest[:16])
+	return s.buildPhotoURL(p, "small") + "?" + hex.EncodeToString(digest[:16])
 }
 
 func (s *Server) renderPhoto(p photo) object {

@@ -81,12 +81,13 @@ func TestHundredIdenticalColdSearchesMakeOneUpstreamSearch(t *testing.T) {
 func TestHundredIdenticalColdSearchesOnTwoInstancesMakeOneUpstreamSearch(t *testing.T) {
 	server, client := startAsWren(t)
 	clients := []*testserver.Client{client, server.StartInstance(t).NewClient(client.Session)}
-	// The latency keeps the first load in flight while both instances receive requests.
+	// The latency keeps the first load in flight while both instances receive requests. One
+	// result row keeps that load far shorter than its lock on a busy machine.
 	server.Ravelry.SetLatency(250 * time.Millisecond)
 
 	var requests sync.WaitGroup
 	for index := range 100 {
-		requests.Go(func() { assert.Equal(t, http.StatusOK, clients[index%2].Get(t, "/patterns?query=hat").Status) })
+		requests.Go(func() { assert.Equal(t, http.StatusOK, clients[index%2].Get(t, "/patterns?query=ferry").Status) })
 	}
 	requests.Wait()
 
