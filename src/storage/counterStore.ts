@@ -32,9 +32,10 @@ export function useActiveCounter(projectId: number): Counter {
 
 /** Stores `counter` and makes it the project's active counter. */
 export function activateCounter(projectId: number, counter: Counter): void {
-  useCounterStore.setState(({ projects }) => {
-    const counters = upsertById(projects[projectId]?.counters ?? [], counter);
-    return { projects: { ...projects, [projectId]: { activeCounterId: counter.id, counters } } };
+  const project = useCounterStore.getState().projects[projectId];
+  useCounterStore.setEntry('projects', String(projectId), {
+    activeCounterId: counter.id,
+    counters: upsertById(project?.counters ?? [], counter),
   });
 }
 

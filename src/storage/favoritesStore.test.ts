@@ -90,6 +90,16 @@ describe('the journal', () => {
     expect(write.mock.calls.flat().join('').length).toBeLessThan(1000);
   });
 
+  it('does not grow with repeated changes of one entry', () => {
+    addFavorite(YARN);
+    for (let index = 0; index < 100; index += 1) updateFavorite('yarn:101', { note: `${index}` });
+    const write = jest.spyOn(dataStorage, 'set');
+
+    updateFavorite('yarn:101', { note: 'Last' });
+
+    expect(write.mock.lastCall.join('').length).toBeLessThan(1000);
+  });
+
   it('keeps additions, edits and removals when the app is killed', () => {
     addFavorite(YARN);
     updateFavorite('yarn:101', { note: 'Two\nlines' });

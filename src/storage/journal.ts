@@ -28,11 +28,13 @@ export function applyChanges<State extends object>(
   return { ...state, ...changedFields };
 }
 
-/** The journal has one line of JSON per change. */
-export function appendToJournal(storeKey: string, change: EntryChange): void {
-  const journalKey = getJournalKey(storeKey);
-  const journal = dataStorage.getString(journalKey) ?? '';
-  dataStorage.set(journalKey, `${journal}${JSON.stringify(change)}\n`);
+/** The journal has one line of JSON per entry: `change` replaces an earlier change of its entry. */
+export function writeToJournal(storeKey: string, change: EntryChange): void {
+  const otherChanges = readJournal(storeKey).filter(
+    ({ field, key }) => field !== change.field || key !== change.key,
+  );
+  const lines = [...otherChanges, change].map((entry) => `${JSON.stringify(entry)}\n`);
+  dataStorage.set(getJournalKey(storeKey), lines.join(''));
 }
 
 /** Throws if a line is not JSON. */

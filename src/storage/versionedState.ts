@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import {
-  appendToJournal,
   applyChanges,
   getJournalKey,
   readJournal,
+  writeToJournal,
   type EntryChange,
 } from './journal';
 import { dataStorage } from './mmkv';
@@ -130,6 +130,6 @@ export function writeChange<State>(
   state: State,
   change: EntryChange,
 ): void {
-  if (dataStorage.contains(key)) appendToJournal(key, change);
+  if (dataStorage.contains(key)) writeToJournal(key, change);
   else writeState(definition, key, state);
 }
