@@ -1,3 +1,5 @@
+import './inactiveScreens.css';
+
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createElement } from 'react';
