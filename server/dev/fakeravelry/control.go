@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"slices"
 	"time"
 )
 
@@ -61,6 +62,13 @@ func (s *Server) registerControlRoutes() {
 	})
 	handleControl(s, "latency", func(input struct{ Milliseconds int }) (any, error) {
 		s.faults.latency = time.Duration(input.Milliseconds) * time.Millisecond
+		return object{}, nil
+	})
+	handleControl(s, "account-size", func(input struct{ StashEntryCount, ProjectCount int }) (any, error) {
+		s.maxStashSize = input.StashEntryCount
+		s.projects().projects = slices.DeleteFunc(s.projects().projects, func(p *project) bool {
+			return p.Owner.Username == largeUsername && p.ID >= firstLargeProjectID+input.ProjectCount
+		})
 		return object{}, nil
 	})
 	handleControl(s, "calls", func(input struct{ Route string }) (any, error) {

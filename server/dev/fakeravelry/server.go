@@ -5,6 +5,7 @@ package fakeravelry
 
 import (
 	"fmt"
+	"math"
 	"net/http"
 	"sync"
 	"time"
@@ -50,6 +51,7 @@ type Server struct {
 	faults         *faultState
 	uploadedImages map[string][]byte
 	downloads      Downloads
+	maxStashSize   int
 	lastID         int
 	accounts       map[*user]*account
 	// Each area is seeded at its first use, so that a test pays only for what it calls.
@@ -117,6 +119,7 @@ func (s *Server) resetState() {
 	s.oauth = newOAuthState(s.config.TokenLifetime)
 	s.faults = &faultState{}
 	s.downloads = Downloads{}
+	s.maxStashSize = math.MaxInt
 	s.accounts = map[*user]*account{}
 	s.uploadedImages = map[string][]byte{}
 	s.projects = sync.OnceValue(s.seedProjects)

@@ -110,7 +110,8 @@ func (s *Server) withStash(handler func(c *call, entries []*stashEntry) http.Han
 		if owner == nil {
 			return respondStatus(http.StatusNotFound)
 		}
-		entries := slices.Clone(s.catalog.stashes[owner.Username])
+		stash := s.catalog.stashes[owner.Username]
+		entries := slices.Clone(stash[:min(len(stash), s.maxStashSize)])
 		if !sortItems(entries, cmp.Or(c.FormValue("sort"), "alpha"), stashSortOrders) {
 			return respondStatus(http.StatusInternalServerError)
 		}

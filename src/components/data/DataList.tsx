@@ -108,6 +108,7 @@ export function DataList<Item>({
   return (
     <FlashList
       key={numColumns}
+      testID="data-list"
       data={rows}
       numColumns={numColumns}
       keyExtractor={(item) => String(getKey(item))}

@@ -13,5 +13,11 @@ export function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
       currentOnLayout.current = undefined;
     };
   }, [onLayout]);
-  return <View {...viewProps} onLayout={(event) => currentOnLayout.current?.(event)} />;
+  return (
+    <View
+      {...viewProps}
+      testID="list-cell"
+      onLayout={(event) => currentOnLayout.current?.(event)}
+    />
+  );
 }
