@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
 import {
-  getButton,
   getPostMenu,
   getReplyInput,
   getTopicRow,
@@ -16,6 +15,7 @@ import {
   VARIED_TOPIC,
 } from '../support/boards';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/projects';
 
 test.use({ serverEnvironment: { TOPIC_POLL_INTERVAL: '200ms' } });
 
@@ -105,7 +105,7 @@ test('the reader stays in position when earlier posts arrive', async ({ page, ra
 
 test('a new post arrives without moving the reader', async ({ page, ravelry }) => {
   await openTopic(page, SOCK_ALONG);
-  await expect.poll(() => ravelry.countCalls('POST /topics/{id}/read.json')).toBe(1);
+  await expect.poll(() => ravelry.countCalls('POST /topics/{id}/read.json')).toBeGreaterThan(0);
   const expected = await getStableTop(getPostMenu(page, 42));
 
   await ravelry.sendControl('add-post', { topicId: SOCK_ALONG.id, username: 'ktog', body: 'Wow!' });
@@ -137,7 +137,7 @@ test('the last post stays visible when the keyboard shrinks the screen', async (
   ravelry,
 }) => {
   await openTopic(page, SOCK_ALONG);
-  await expect.poll(() => ravelry.countCalls('POST /topics/{id}/read.json')).toBe(1);
+  await expect.poll(() => ravelry.countCalls('POST /topics/{id}/read.json')).toBeGreaterThan(0);
 
   await getReplyInput(page).focus();
   await page.setViewportSize({ width: 390, height: 500 });

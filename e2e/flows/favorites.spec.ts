@@ -20,6 +20,7 @@ test('acceptance 10: a tag finds a favorite project, which outlives its bundle',
   restartApp,
 }) => {
   const projectRow = getButton(page, /, Project by wren$/);
+  const patternRow = getButton(page, /^Ember Star Beanie, Pattern by /);
   await signIn('wren');
   await getButton(page, 'Add Ember Star Beanie to favorites').click();
   await openProject(page, 'Winter socks');
@@ -33,9 +34,10 @@ test('acceptance 10: a tag finds a favorite project, which outlives its bundle',
   await getButton(page, 'Back').first().click();
 
   await openTab(page, 'Favorites');
+  await expect(patternRow).toBeVisible();
   await page.getByRole('checkbox', { name: 'gift' }).click();
   await expect(projectRow).toBeVisible();
-  await expect(getButton(page, 'Ember Star Beanie, Pattern')).toBeHidden();
+  await expect(patternRow).toBeHidden();
 
   await openTab(page, 'Bundles');
   await getButton(page, 'Xmas, 1 favorite').click();

@@ -81,6 +81,29 @@ test('favorites and bundles', async ({ page, signIn, setOffline, captureScreen }
   await captureScreen('favorites-no-match');
 });
 
+test('favorites with long text', async ({ page, signIn, captureScreen }) => {
+  const bundleName = 'Everything to finish before the winter craft fair';
+  await signIn('wren');
+  await getButton(page, 'Add Ember Star Beanie to favorites').click();
+  await getButton(page, 'Organize').click();
+  await page.getByLabel('Note').fill('母への贈り物。Go up a needle size for the crown. '.repeat(6));
+  await page.getByLabel('Add a tag').fill('stranded-colorwork-for-winters, 帽子, gift,');
+  await getButton(page, 'New bundle').click();
+  await page.getByLabel('Bundle name').fill(bundleName);
+  await getButton(page, 'Create').click();
+  await page.getByRole('checkbox', { name: bundleName }).scrollIntoViewIfNeeded();
+  await captureScreen('favorites-long-editor');
+  await getButton(page, 'Save').click();
+
+  await openTab(page, 'Favorites');
+  await captureScreen('favorites-long');
+  await openTab(page, 'Bundles');
+  await captureScreen('favorites-long-bundles');
+  await getButton(page, `${bundleName}, 1 favorite`).click();
+  await getButton(page, 'Bundle options').click();
+  await captureScreen('favorites-long-bundle-menu');
+});
+
 test('backup', async ({ page, signIn, captureScreen }) => {
   await signIn('wren');
   await importFavorites(page);
