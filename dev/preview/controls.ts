@@ -14,3 +14,6 @@ export const CAMERA_PERMISSION_KEY = 'preview:camera';
 
 /** A localStorage key: "full" makes downloads fail as on a full disk. */
 export const DISK_STATE_KEY = 'preview:disk';
+
+/** A localStorage key: the system text size that the app is told, where "2" is 200%. */
+export const FONT_SCALE_KEY = 'preview:font-scale';

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { FONT_SCALE_KEY } from '../../dev/preview/controls';
 import { resolveFromRoot } from '../../scripts/paths';
 import { test as base, expect } from './fixtures';
 
@@ -52,11 +53,16 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
   textScale: [1, { option: true }],
 
   page: async ({ page, textScale }, use) => {
-    await page.addInitScript((scale) => {
-      const styleSheet = new CSSStyleSheet();
-      styleSheet.replaceSync(`* { text-size-adjust: ${scale * 100}% !important; }`);
-      document.adoptedStyleSheets.push(styleSheet);
-    }, textScale);
+    await page.addInitScript(
+      ({ scale, storageKey }) => {
+        // A blank page has no storage.
+        if (location.protocol === 'http:') localStorage.setItem(storageKey, String(scale));
+        const styleSheet = new CSSStyleSheet();
+        styleSheet.replaceSync(`* { text-size-adjust: ${scale * 100}% !important; }`);
+        document.adoptedStyleSheets.push(styleSheet);
+      },
+      { scale: textScale, storageKey: FONT_SCALE_KEY },
+    );
     await use(page);
   },
 
