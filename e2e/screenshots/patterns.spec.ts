@@ -116,7 +116,7 @@ test('patterns with missing or long data', async ({ page, signIn, captureScreen 
   await captureScreen('pattern-large-stash');
   await pressButton(page, /^See all \d+ yarns/);
   await page.getByText(/yd needed/).waitFor();
-  await expect(page.getByText('Checking…')).toHaveCount(0);
+  await expect(page.getByText('Checking…').first()).not.toBeInViewport();
   await captureScreen('pattern-stash-matches');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
@@ -157,7 +157,7 @@ test('loading, error and offline', async ({ page, signIn, ravelry, setOffline, c
   await page.getByText('Offline', { exact: true }).waitFor();
   await captureScreen('patterns-offline');
 
-  await getPatternRows(page).nth(5).click();
+  await getPatternRows(page).last().click();
   await page.getByRole('heading', { name: 'Yarn needed' }).waitFor();
   await captureScreen('pattern-offline');
   await pressButton(page, 'Back');

@@ -136,7 +136,11 @@ test('empty stash and links', async ({ page, signIn, ravelry, captureScreen, set
 test('loading and server errors', async ({ page, signIn, ravelry, captureScreen }) => {
   const skeleton = page.getByRole('progressbar', { name: 'Loading' });
   const errorHeading = page.getByRole('heading', { name: 'That didn’t load' });
-  await ravelry.injectFault({ route: '', status: 500 });
+  await ravelry.injectFault({
+    route: 'GET /people/{username}/stash/unified/list.json',
+    status: 500,
+  });
+  await ravelry.injectFault({ route: 'GET /yarns/search.json', status: 500 });
   await signIn('wren');
   await openYarnsTab(page);
   await expect(errorHeading).toBeVisible();

@@ -19,3 +19,8 @@ export function collapseWhitespace(text: string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Replaces the spaces in `text`, such as "3 skeins", with no-break spaces. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -1,12 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { mergeClassNames } from '@/styles/mergeClassNames';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+
+/** On a shorter window, the full-size icon would push the action out of view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 export interface StateAction {
   label: string;
@@ -31,12 +34,22 @@ export function EmptyState({
   className,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
     <View
-      className={mergeClassNames('grow items-center justify-center gap-4 px-6 py-10', className)}
+      className={mergeClassNames(
+        'grow items-center justify-center px-6',
+        isCompact ? 'gap-2.5 py-3' : 'gap-4 py-10',
+        className,
+      )}
     >
-      <View className="mb-1 h-[104px] w-[104px] items-center justify-center rounded-full bg-primary-tint">
-        <Icon icon={icon} size={44} color="on-tint" strokeWidth={1.75} />
+      <View
+        className={mergeClassNames(
+          'items-center justify-center rounded-full bg-primary-tint',
+          isCompact ? 'h-14 w-14' : 'mb-1 h-[104px] w-[104px]',
+        )}
+      >
+        <Icon icon={icon} size={isCompact ? 28 : 44} color="on-tint" strokeWidth={1.75} />
       </View>
       <View className="w-full max-w-[360px] gap-1.5">
         <AppText role="heading" variant="heading" className="text-center">

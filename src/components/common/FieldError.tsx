@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAlertAnnouncement(message);
   return (
     <View className="flex-row gap-1.5 px-1">
       <Icon icon={CircleAlertIcon} size={18} color="danger" />

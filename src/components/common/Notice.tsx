@@ -9,6 +9,7 @@ import { mergeClassNames } from '@/styles/mergeClassNames';
 import { AppText } from './AppText';
 import { type BadgeTone, toneStyles } from './Badge';
 import { Icon } from './Icon';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -29,6 +30,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { className: toneClassName, color } = toneStyles[tone];
   const isAlert = tone === 'warning' || tone === 'danger';
+  useAlertAnnouncement(isAlert ? message : null);
   return (
     <View
       className={mergeClassNames(

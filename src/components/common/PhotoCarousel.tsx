@@ -26,16 +26,19 @@ export function PhotoCarousel({
   onPhotoPress,
   className,
 }: PhotoCarouselProps): ReactElement {
-  const [currentIndex, setCurrentIndex] = useState(0);
+  const [scrolledIndex, setScrolledIndex] = useState(0);
+  const currentIndex = Math.min(scrolledIndex, photos.length - 1);
   if (photos.length === 0)
     return <Photo uri={null} className={className} style={{ width, height }} />;
 
   return (
     <View className={mergeClassNames('overflow-hidden', className)} style={{ width, height }}>
       <PhotoPager
+        key={width}
         photos={photos}
         pageWidth={width}
-        onIndexChange={setCurrentIndex}
+        initialIndex={currentIndex}
+        onIndexChange={setScrolledIndex}
         renderPage={(photo, index) => (
           <Touchable
             aria-label={`Photo ${index + 1} of ${photos.length}, ${label}`}

@@ -54,10 +54,12 @@ export function PhotoViewer({
     <View className="flex-1 bg-media">
       <StatusBar style="light" />
       <PhotoPager
+        // A rotation changes the width, and the old scroll offset would fall between two photos.
+        key={width}
         ref={pagerRef}
         photos={photos}
         pageWidth={width}
-        initialIndex={initialIndex}
+        initialIndex={Math.min(currentIndex, photos.length - 1)}
         scrollEnabled={!isZoomed}
         onIndexChange={changeIndex}
         renderPage={(photo, index) => (

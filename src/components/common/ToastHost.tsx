@@ -7,6 +7,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { ToastOptions } from './showToast';
@@ -22,7 +24,12 @@ function ToastCard({ message, tone = 'info', action }: ToastOptions): ReactEleme
   return (
     <View className="min-h-[52px] w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-card bg-inverse py-1 pl-4 pr-2">
       <Icon icon={toneIcons[tone]} size={20} color="on-inverse" />
-      <AppText variant="secondary" color="on-inverse" className="flex-1 py-2">
+      <AppText
+        variant="secondary"
+        color="on-inverse"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="flex-1 py-2"
+      >
         {message}
       </AppText>
       {action && (
@@ -34,7 +41,11 @@ function ToastCard({ message, tone = 'info', action }: ToastOptions): ReactEleme
             action.onPress();
           }}
         >
-          <AppText variant="bodyStrong" color="inverse-accent">
+          <AppText
+            variant="bodyStrong"
+            color="inverse-accent"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { formatPatternFacts, formatPrice } from '@/domain/patternText';
 import { getPatternFit, getPatternFitLabel } from '@/domain/stashFit';
+import { useHasLargeText } from '@/styles/layout';
 
 import { StashBadge } from './StashBadge';
 
@@ -41,9 +42,13 @@ function getAccessibleName({ pattern, stashYards }: ContentProps): string {
 }
 
 function RowContent({ pattern, stashYards }: ContentProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card className="grow flex-row items-center gap-3.5 p-2">
-      <Photo uri={pattern.thumbUrl} className="aspect-square w-[32%] max-w-28" />
+      <Photo
+        uri={pattern.thumbUrl}
+        className={hasLargeText ? 'h-16 w-16 self-start' : 'aspect-square w-[32%] max-w-28'}
+      />
       <View className="flex-1 py-1">
         <AppText variant="heading" numberOfLines={2} className="pr-8">
           {pattern.name}

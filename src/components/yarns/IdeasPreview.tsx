@@ -10,6 +10,7 @@ import { PatternItem } from '@/components/patterns/PatternItem';
 import { getYardageLimits, type YarnSupply } from '@/domain/stashFit';
 import { findIdeasBlocker } from '@/domain/yarns';
 import { useOpenPattern } from '@/hooks/patterns/useOpenPattern';
+import { useHasLargeText } from '@/styles/layout';
 import { mergeClassNames } from '@/styles/mergeClassNames';
 
 import { IDEAS_BLOCKER_TEXTS } from './ideasBlockerTexts';
@@ -23,6 +24,7 @@ export function IdeasPreviewSkeleton(): ReactElement {
 function PatternStrip({ supply }: { supply: YarnSupply }): ReactElement {
   const query = usePatternSearch({ yardageLimits: getYardageLimits([supply]) });
   const openPattern = useOpenPattern();
+  const hasLargeText = useHasLargeText();
   const status = getLoadStatus(query);
   const patterns = query.data?.pages[0]?.items.slice(0, PREVIEW_PATTERN_COUNT) ?? [];
 
@@ -47,7 +49,7 @@ function PatternStrip({ supply }: { supply: YarnSupply }): ReactElement {
       contentContainerClassName="gap-3 px-4"
     >
       {patterns.map((pattern) => (
-        <View key={pattern.id} className="w-40">
+        <View key={pattern.id} className={hasLargeText ? 'w-64' : 'w-40'}>
           <PatternItem pattern={pattern} stashYards={null} layout="grid" onPress={openPattern} />
         </View>
       ))}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import { formatCount } from '@/domain/text';
+import { formatCount, preventWrapping } from '@/domain/text';
 import { MAX_SKEIN_COUNT, MIN_SKEIN_COUNT } from '@/domain/yarns';
 import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 
@@ -25,7 +25,7 @@ export function SkeinStepper({
     <View className="flex-row items-center gap-3">
       <View accessible aria-live="polite" className="flex-1">
         <AppText variant="figure">{formatCount(skeinCount, 'skein')}</AppText>
-        <AppText variant="caption">{`Patterns that need up to ${format(totalYards)}`}</AppText>
+        <AppText variant="caption">{`Patterns that need up to ${preventWrapping(format(totalYards))}`}</AppText>
       </View>
       <IconButton
         icon={MinusIcon}

@@ -11,7 +11,7 @@ import { formatRelativeTime } from '@/domain/dates';
 import { joinFacts } from '@/domain/patternText';
 import type { StashItem } from '@/domain/stashAllocation';
 import { getStashTotals } from '@/domain/stashList';
-import { formatCount } from '@/domain/text';
+import { formatCount, preventWrapping } from '@/domain/text';
 import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 import type { StashListState } from '@/hooks/yarns/useStashList';
 import { useVisibleAllocationCheck } from '@/hooks/yarns/useVisibleAllocationCheck';
@@ -40,7 +40,7 @@ function StashSummary({ items, query }: Pick<StashListState, 'items' | 'query'>)
           formatCount(entryCount, 'yarn'),
           unknownYardageCount < entryCount &&
             `${isUpperBound ? 'up to ' : ''}${format(availableYards)} available`,
-          unknownYardageCount > 0 && `${unknownYardageCount} without yardage`,
+          unknownYardageCount > 0 && preventWrapping(`${unknownYardageCount} without yardage`),
         ])}
       </AppText>
       {(query.isPaused || query.isError) && (

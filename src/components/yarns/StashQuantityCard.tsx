@@ -12,6 +12,7 @@ import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 
 function getFigureCaption({ isAllocated, availableYards }: StashItem): string {
   if (availableYards === null) return isAllocated ? 'how much is left' : 'yardage';
+  if (isAllocated === null) return 'in total';
   return isAllocated ? 'left after your projects' : 'in your stash';
 }
 

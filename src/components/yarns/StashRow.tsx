@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { Badge } from '@/components/common/Badge';
 import { joinFacts } from '@/domain/patternText';
 import type { StashItem } from '@/domain/stashAllocation';
-import { formatCount } from '@/domain/text';
+import { formatCount, preventWrapping } from '@/domain/text';
 import type { RootNavigation } from '@/navigation/types';
 
 import { YarnCard } from './YarnCard';
@@ -18,7 +18,10 @@ export const StashRow = memo(function StashRow(item: StashItem): ReactElement {
   return (
     <YarnCard
       name={name}
-      description={joinFacts([colorway, skeins !== null && formatCount(skeins, 'skein')])}
+      description={joinFacts([
+        colorway,
+        skeins !== null && preventWrapping(formatCount(skeins, 'skein')),
+      ])}
       thumbUrl={thumbUrl}
       yards={availableYards}
       yardageSuffix={isAllocated ? 'left' : undefined}

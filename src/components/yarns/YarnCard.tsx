@@ -57,7 +57,10 @@ export function YarnCard({
       }}
       className="flex-row items-center gap-3 p-2 pr-4"
     >
-      <Photo uri={thumbUrl} className="aspect-square w-[27%] max-w-[88px]" />
+      <Photo
+        uri={thumbUrl}
+        className={hasLargeText ? 'h-16 w-16 self-start' : 'aspect-square w-[27%] max-w-[88px]'}
+      />
       <View className="flex-1 py-0.5">
         <AppText variant="heading" numberOfLines={2}>
           {name}

@@ -10,6 +10,12 @@ import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 import { useStashItem } from '@/hooks/yarns/useStashItem';
 import type { RootScreenProps } from '@/navigation/types';
 
+function describeSupply(length: string | null, isAllocated: boolean | null): string | undefined {
+  if (length === null) return undefined;
+  if (isAllocated === null) return `For your ${length}, if no project uses it`;
+  return isAllocated ? `For your remaining ${length}` : `For your ${length}`;
+}
+
 function StashIdeas({ stashEntryId }: { stashEntryId: number }): ReactElement {
   const { itemQuery, detailQuery, isCheckingAllocation } = useStashItem(stashEntryId);
   const { format } = useLengthFormat();
@@ -23,11 +29,10 @@ function StashIdeas({ stashEntryId }: { stashEntryId: number }): ReactElement {
           availableYards={availableYards}
           ravelryUrl={detailQuery.data?.ravelryUrl}
           isYardagePending={isCheckingAllocation}
-          caption={
-            availableYards === null
-              ? undefined
-              : `For ${isAllocated ? 'your remaining' : 'your'} ${format(availableYards)}`
-          }
+          caption={describeSupply(
+            availableYards === null ? null : format(availableYards),
+            isAllocated,
+          )}
         />
       )}
     </DataDetail>
