@@ -81,3 +81,11 @@ func TestPatternHasMultipleYarnsIfItsPacksOrNotesListSeveral(t *testing.T) {
 		assert.Equal(t, testCase.expected, actual, testCase.pattern.Notes)
 	}
 }
+
+func TestPriceNeedsAThreeLetterCurrencyCode(t *testing.T) {
+	for currency, expected := range map[ravelry.Text]*api.Price{"usd": {Amount: 6, Currency: "USD"}, "$": nil, "EURO": nil, "": nil} {
+		actual := toPatternRecord(ravelry.Pattern{Price: 6, Currency: currency}, "").Detail.Summary.Price
+
+		assert.Equal(t, expected, actual, currency)
+	}
+}

@@ -16,6 +16,9 @@ import (
 // secondColorPattern matches the usual names of a second color in a designer's notes.
 var secondColorPattern = regexp.MustCompile(`\b(CC\d?|C2)\b|(?i:\bcontrast(ing)? colou?r|\bcolou?r (B|2)\b)`)
 
+// currencyCodePattern is the form of ISO 4217, without which the app cannot format a price.
+var currencyCodePattern = regexp.MustCompile(`^[A-Z]{3}$`)
+
 // patternRecord is the cached form of a pattern.
 type patternRecord struct {
 	Detail     api.PatternDetail
@@ -63,8 +66,8 @@ func ToPatternSummary(pattern ravelry.Pattern) api.PatternSummary {
 		Rating:       toAverage(pattern.RatingAverage),
 		ProjectCount: int(pattern.ProjectsCount),
 	}
-	if !pattern.Free && pattern.Price > 0 && pattern.Currency != "" {
-		summary.Price = &api.Price{Amount: float64(pattern.Price), Currency: string(pattern.Currency)}
+	if currency := strings.ToUpper(string(pattern.Currency)); !pattern.Free && pattern.Price > 0 && currencyCodePattern.MatchString(currency) {
+		summary.Price = &api.Price{Amount: float64(pattern.Price), Currency: currency}
 	}
 	if len(pattern.Photos) > 0 {
 		summary.ThumbURL = getRowPhotoURL(pattern.Photos[0])
