@@ -2,7 +2,6 @@ package boards
 
 import (
 	"cmp"
-	"time"
 
 	"woolwren/server/internal/httpapi/api"
 	"woolwren/server/internal/nullable"
@@ -22,7 +21,7 @@ func (s *Service) toTopic(topic ravelry.Topic) api.Topic {
 		LastReadPostNumber: int(min(topic.LastRead, topic.PostCount)),
 		IsPinned:           topic.IsSticky,
 		IsLocked:           topic.IsLocked,
-		LastPostAt:         cmp.Or(toNullableTime(topic.RepliedAt), toNullableTime(topic.CreatedAt)),
+		LastPostAt:         cmp.Or(nullable.NonZero(topic.RepliedAt.Time), nullable.NonZero(topic.CreatedAt.Time)),
 		WebURL:             s.Ravelry.BuildTopicURL(topic),
 	}
 }
@@ -37,16 +36,9 @@ func toPost(post ravelry.Post) api.Post {
 		Author:       nullable.String(post.User.Username),
 		AvatarURL:    nullable.String(post.User.GetAvatarURL()),
 		Body:         string(post.Body),
-		CreatedAt:    toNullableTime(post.CreatedAt),
+		CreatedAt:    nullable.NonZero(post.CreatedAt.Time),
 		IsDeleted:    post.IsDeleted,
 		ParentNumber: nullable.Rounded(float64(post.ParentNumber)),
 		ParentAuthor: nullable.String(post.ParentUser.Username),
 	}
-}
-
-func toNullableTime(timestamp ravelry.Timestamp) *time.Time {
-	if timestamp.IsZero() {
-		return nil
-	}
-	return &timestamp.Time
 }

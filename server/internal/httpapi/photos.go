@@ -97,7 +97,7 @@ func (h *ProjectsHandler) toAPIPhotoUpload(upload photos.Upload) api.PhotoUpload
 		ID:        upload.ID,
 		URL:       h.Photos.GetURL(upload),
 		State:     api.PhotoState(upload.State),
-		ErrorCode: toOptional(api.ErrorCode(upload.ErrorCode)),
+		ErrorCode: nullable.NonZero(api.ErrorCode(upload.ErrorCode)),
 	}
 }
 
@@ -105,7 +105,7 @@ func toAPIProjectPhotos(projectPhotos []photos.Photo) []api.ProjectPhoto {
 	converted := make([]api.ProjectPhoto, len(projectPhotos))
 	for index, photo := range projectPhotos {
 		converted[index] = api.ProjectPhoto{
-			ID: photo.ID, URL: photo.URL, ThumbURL: photo.ThumbURL, Caption: toOptional(photo.Caption), State: api.PhotoState(photo.State),
+			ID: photo.ID, URL: photo.URL, ThumbURL: photo.ThumbURL, Caption: nullable.NonZero(photo.Caption), State: api.PhotoState(photo.State),
 		}
 	}
 	return converted

@@ -93,7 +93,7 @@ func (h *ProjectsHandler) ListPatternProjects(ctx context.Context, request api.L
 			ThumbURL: project.GetCover().GetThumbURL(), PhotoURL: project.GetCover().GetURL(),
 		}
 	}
-	return api.ListPatternProjects200JSONResponse{Projects: rows, TotalCount: page.TotalCount, NextPage: toOptional(page.NextPage)}, nil
+	return api.ListPatternProjects200JSONResponse{Projects: rows, TotalCount: page.TotalCount, NextPage: nullable.NonZero(page.NextPage)}, nil
 }
 
 func toProjectChanges(changes api.ProjectChanges) projects.Changes {
@@ -115,11 +115,11 @@ func toAPIProjectSummary(project projects.Project) api.ProjectSummary {
 		Name:        project.Name,
 		Status:      api.ProjectStatus(project.Status),
 		Progress:    project.Progress,
-		StartedAt:   toOptional(project.StartedAt),
-		CompletedAt: toOptional(project.CompletedAt),
-		PatternID:   toOptional(project.PatternID),
-		PatternName: toOptional(project.PatternName),
-		ThumbURL:    toOptional(project.GetCover().GetThumbURL()),
+		StartedAt:   nullable.NonZero(project.StartedAt),
+		CompletedAt: nullable.NonZero(project.CompletedAt),
+		PatternID:   nullable.NonZero(project.PatternID),
+		PatternName: nullable.NonZero(project.PatternName),
+		ThumbURL:    nullable.NonZero(project.GetCover().GetThumbURL()),
 		UpdatedAt:   project.UpdatedAt.UTC(),
 	}
 }
@@ -132,10 +132,10 @@ func (h *ProjectsHandler) toAPIProject(viewer auth.Member, project projects.Proj
 		PatternID: summary.PatternID, PatternName: summary.PatternName, ThumbURL: summary.ThumbURL,
 
 		OwnerUsername:  project.OwnerUsername,
-		OwnerAvatarURL: toOptional(project.OwnerAvatarURL),
+		OwnerAvatarURL: nullable.NonZero(project.OwnerAvatarURL),
 		IsOwn:          project.OwnerID == viewer.UserID,
 		Craft:          api.Craft(project.Craft),
-		CraftName:      toOptional(project.CraftName),
+		CraftName:      nullable.NonZero(project.CraftName),
 		Notes:          project.Notes,
 		Photos:         toAPIProjectPhotos(projectPhotos),
 		Revision:       project.GetRevision(),

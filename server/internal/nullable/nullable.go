@@ -3,13 +3,17 @@ package nullable
 
 import "math"
 
-// String returns nil for empty text.
-func String[T ~string](text T) *string {
-	if text == "" {
+// NonZero returns nil for the zero value.
+func NonZero[T comparable](value T) *T {
+	var zero T
+	if value == zero {
 		return nil
 	}
-	return new(string(text))
+	return &value
 }
+
+// String returns nil for empty text.
+func String[T ~string](text T) *string { return NonZero(string(text)) }
 
 // Positive returns nil unless number is greater than 0. Ravelry reports an unknown quantity as 0.
 func Positive[T int64 | float64](number T) *T {
