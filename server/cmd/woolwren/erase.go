@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"strconv"
@@ -12,8 +11,6 @@ import (
 )
 
 const eraseCommand = "erase-member"
-
-var errUsage = errors.New("usage: woolwren [" + eraseCommand + " USER_ID]")
 
 // eraseMember deletes what the server stores about the member whose Ravelry user id is the only
 // element of arguments. It starts no listener and no job worker.

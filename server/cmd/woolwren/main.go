@@ -3,11 +3,13 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
 	"os"
 	"os/signal"
+	"slices"
 	"strings"
 	"syscall"
 	"time"
@@ -18,6 +20,8 @@ import (
 	"woolwren/server/internal/app"
 )
 
+var errUsage = errors.New("usage: woolwren [" + checkCommand + " | " + eraseCommand + " USER_ID]")
+
 func main() {
 	if err := run(); err != nil {
 		// Some drivers' errors span several lines.
@@ -27,18 +31,23 @@ func main() {
 }
 
 func run() error {
+	environment, arguments := env.ToMap(os.Environ()), os.Args[1:]
+	if slices.Equal(arguments, []string{checkCommand}) {
+		return checkRavelry(context.Background(), environment, os.Stdin, os.Stdout)
+	}
+
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	// A second signal ends the process without waiting for the graceful shutdown.
 	context.AfterFunc(ctx, stop)
 
-	config, err := app.LoadConfig(env.ToMap(os.Environ()))
+	config, err := app.LoadConfig(environment)
 	if err != nil {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel}))
 	redis.SetLogger(redisLogger{logger})
-	return runCommand(ctx, config, logger, os.Args[1:])
+	return runCommand(ctx, config, logger, arguments)
 }
 
 func runCommand(ctx context.Context, config app.Config, logger *slog.Logger, arguments []string) error {

@@ -1,4 +1,4 @@
-// Package app wires the server together. Each area has one file with its settings and wiring.
+// Package app wires the server together. Each area has one file with its wiring and any settings of its own.
 package app
 
 import (
@@ -120,14 +120,14 @@ func (a *App) wireAuth(context.Context) error {
 		Pool:              a.pool,
 		Redis:             a.redis,
 		Ravelry:           a.ravelry,
-		OAuth:             a.ravelry.NewOAuth(a.config.PublicURL + "/auth/redirect"),
+		OAuth:             a.ravelry.NewOAuth(a.config.GetRedirectURL()),
 		Keyring:           a.keyring,
 		AllowedReturnURIs: a.config.AllowedReturnURIs,
 		Now:               a.now,
 		Logger:            a.logger,
 	}
 	a.handlers.AuthHandler = &httpapi.AuthHandler{Auth: a.auth, Eraser: a.eraser}
-	a.eraser.Register(a.auth.EraseMemberData)
+	a.eraser.Register(a.auth.EraseMember)
 	a.scheduleExpiry("consent_attempts", "created_at", auth.AttemptRetention)
 	return nil
 }

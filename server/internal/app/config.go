@@ -16,11 +16,25 @@ import (
 	"woolwren/server/internal/ravelry"
 )
 
+// RavelryConfig is the part of Config that calls to Ravelry need.
+type RavelryConfig struct {
+	PublicURL string `env:"PUBLIC_URL,notEmpty" validate:"http_url"`
+	Ravelry   ravelry.Config
+}
+
+// GetRedirectURL returns the redirect URI that is registered with the Ravelry key.
+func (c RavelryConfig) GetRedirectURL() string { return c.buildPublicURL("/auth/redirect") }
+
+func (c RavelryConfig) buildPublicURL(path string) string {
+	return strings.TrimRight(c.PublicURL, "/") + path
+}
+
 // Config is the server's whole configuration. docs/deployment.md describes each variable.
 type Config struct {
+	RavelryConfig
+
 	HTTPAddress       string        `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
 	MetricsAddress    string        `env:"METRICS_ADDRESS"`
-	PublicURL         string        `env:"PUBLIC_URL,notEmpty" validate:"http_url"`
 	LogLevel          slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 	DatabaseURL       string        `env:"DATABASE_URL,notEmpty"`
 	DatabaseTimeout   time.Duration `env:"DATABASE_TIMEOUT" envDefault:"5s" validate:"gt=0"`
@@ -30,17 +44,12 @@ type Config struct {
 	TokenKeys         []string      `env:"TOKEN_KEYS,notEmpty"`
 	AllowedReturnURIs []string      `env:"ALLOWED_RETURN_URIS,notEmpty" validate:"dive,uri"`
 
-	HTTP    httpapi.Config
-	Ravelry ravelry.Config
-	Jobs    jobs.Config
-	Events  events.Config
+	HTTP   httpapi.Config
+	Jobs   jobs.Config
+	Events events.Config
 
-	Catalog   CatalogConfig
-	Projects  ProjectsConfig
-	Boards    BoardsConfig
-	Library   LibraryConfig
-	Links     LinksConfig
-	Favorites FavoritesConfig
+	Projects ProjectsConfig
+	Boards   BoardsConfig
 }
 
 // LoadConfig parses environment. Its error names each missing or invalid variable.
@@ -49,19 +58,30 @@ func LoadConfig(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	trimElements(config.AllowedReturnURIs)
 	trimElements(config.HTTP.AllowedOrigins)
+	return config, validateConfig(config)
+}
 
+// LoadRavelryConfig is LoadConfig for a command that uses no data store.
+func LoadRavelryConfig(environment map[string]string) (RavelryConfig, error) {
+	config, err := env.ParseAsWithOptions[RavelryConfig](env.Options{Environment: environment})
+	if err != nil {
+		return RavelryConfig{}, err
+	}
+	return config, validateConfig(config)
+}
+
+func validateConfig(config any) error {
 	configValidator := validator.New(validator.WithRequiredStructEnabled())
 	configValidator.RegisterTagNameFunc(func(field reflect.StructField) string {
 		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
 		return name
 	})
 	if err := configValidator.Struct(config); err != nil {
-		return Config{}, fmt.Errorf("invalid configuration: %w", err)
+		return fmt.Errorf("invalid configuration: %w", err)
 	}
-	return config, nil
+	return nil
 }
 
 func trimElements(values []string) {

@@ -46,7 +46,7 @@ func (a *App) wireProjects(context.Context) error {
 		Keyring:      a.keyring,
 		Logger:       a.logger,
 		Now:          a.now,
-		MediaURL:     a.config.PublicURL + "/media/",
+		MediaURL:     a.config.buildPublicURL("/media/"),
 		PollInterval: a.config.Projects.PhotoPollInterval,
 	}
 	photoService.RegisterJobs()

@@ -168,8 +168,8 @@ func (s *Service) redeemConsent(ctx context.Context, result ConsentResult, userI
 	return grant, user, err
 }
 
-// EraseMemberData deletes the member's unfinished consent attempts.
-func (s *Service) EraseMemberData(ctx context.Context, userID int64) error {
+// EraseMember deletes the member's unfinished consent attempts.
+func (s *Service) EraseMember(ctx context.Context, userID int64) error {
 	_, err := s.Pool.Exec(ctx, `DELETE FROM consent_attempts WHERE user_id = $1`, userID)
 	return err
 }

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
-	"golang.org/x/sync/errgroup"
 
 	"woolwren/server/internal/apperror"
 	"woolwren/server/internal/keyring"
@@ -81,13 +80,7 @@ func (s *Service) SignOut(ctx context.Context, refreshToken string) error {
 
 // revokeRavelryTokens only logs a failure: nobody but this server can decrypt these tokens.
 func (s *Service) revokeRavelryTokens(ctx context.Context, tokens ...string) {
-	var group errgroup.Group
-	for _, token := range tokens {
-		if token != "" {
-			group.Go(func() error { return s.OAuth.RevokeToken(ctx, token) })
-		}
-	}
-	if err := group.Wait(); err != nil {
+	if err := s.OAuth.RevokeTokens(ctx, tokens...); err != nil {
 		s.Logger.WarnContext(ctx, "token revocation failed", "error", err)
 	}
 }

@@ -15,10 +15,9 @@ import (
 
 // Service resolves permalinks and short links.
 type Service struct {
-	Ravelry      *ravelry.Client
-	Catalog      *catalog.Service
-	Projects     *projects.Service
-	ShortLinkURL string
+	Ravelry  *ravelry.Client
+	Catalog  *catalog.Service
+	Projects *projects.Service
 }
 
 // ResolvePermalink returns the id of a record. ownerUsername applies only to a project.
@@ -42,5 +41,5 @@ func (s *Service) ResolvePermalink(ctx context.Context, member auth.Member, kind
 
 // ExpandShortLink returns the URL that a short link redirects to. username can be empty.
 func (s *Service) ExpandShortLink(ctx context.Context, username, code string) (string, error) {
-	return s.Ravelry.GetShortLinkTarget(ctx, s.ShortLinkURL, username, code)
+	return s.Ravelry.GetShortLinkTarget(ctx, username, code)
 }

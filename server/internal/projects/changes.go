@@ -12,7 +12,7 @@ import (
 // Limits in Unicode code points. The app's src/domain/projectForm.ts counts the same way.
 const (
 	maxNameLength  = 100
-	maxNotesLength = 10_000
+	maxNotesLength = ravelry.MaxProjectNotesLength
 )
 
 // Changes holds new values. A nil field stays as it is, and a zero value clears the field.

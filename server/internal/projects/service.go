@@ -6,8 +6,6 @@ import (
 	"slices"
 	"strings"
 
-	"golang.org/x/sync/errgroup"
-
 	"woolwren/server/internal/apperror"
 	"woolwren/server/internal/auth"
 	"woolwren/server/internal/events"
@@ -19,10 +17,7 @@ const (
 	// EventResource is the resource kind of the live updates about a project and its photos.
 	EventResource = "project"
 
-	listPageSize       = 100
-	maxConcurrentPages = 4
-	galleryPageSize    = 30
-	recentProjectCount = 20
+	galleryPageSize = 30
 )
 
 // Publisher sends a live update to a member's devices.
@@ -56,27 +51,8 @@ type Update struct {
 
 // ListProjects returns all of the member's projects, newest first.
 func (s *Service) ListProjects(ctx context.Context, member auth.Member) ([]Project, error) {
-	first, err := s.Ravelry.ListProjects(ctx, member.RavelryToken, member.Username, 1, listPageSize)
-	if err != nil {
-		return nil, err
-	}
-	pages := make([][]ravelry.Project, max(int(first.Paginator.PageCount), 1))
-	pages[0] = first.Projects
-	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(maxConcurrentPages)
-	for index := 1; index < len(pages); index++ {
-		group.Go(func() error {
-			page, err := s.Ravelry.ListProjects(ctx, member.RavelryToken, member.Username, index+1, listPageSize)
-			pages[index] = page.Projects
-			return err
-		})
-	}
-	if err := group.Wait(); err != nil {
-		return nil, err
-	}
-	// A project created between two requests repeats a row across their page boundary.
-	rows := slices.CompactFunc(slices.Concat(pages...), func(a, b ravelry.Project) bool { return a.ID == b.ID })
-	return normalizeProjects(rows), nil
+	rows, err := s.Ravelry.ListProjects(ctx, member.RavelryToken, member.Username)
+	return normalizeProjects(rows), err
 }
 
 // ListGallery returns one page of the projects with a photo that members made from a pattern.
@@ -147,9 +123,9 @@ func (s *Service) CreateProject(ctx context.Context, member auth.Member, values 
 			return toRecord(source), err
 		},
 		ListRecent: func(ctx context.Context) ([]idempotency.Record[int64], error) {
-			page, err := s.Ravelry.ListProjects(ctx, member.RavelryToken, member.Username, 1, recentProjectCount)
+			sources, err := s.Ravelry.ListRecentProjects(ctx, member.RavelryToken, member.Username)
 			var records []idempotency.Record[int64]
-			for _, source := range page.Projects {
+			for _, source := range sources {
 				records = append(records, toRecord(source))
 			}
 			return records, err

@@ -25,13 +25,17 @@ const (
 
 // Config holds the Ravelry key and addresses.
 type Config struct {
-	ClientID     string        `env:"RAVELRY_CLIENT_ID,notEmpty"`
-	ClientSecret string        `env:"RAVELRY_CLIENT_SECRET,notEmpty"`
-	OAuthVersion OAuthVersion  `env:"RAVELRY_OAUTH_VERSION" envDefault:"2.0" validate:"oneof=2.0 2.1"`
-	APIURL       string        `env:"RAVELRY_API_URL" envDefault:"https://api.ravelry.com" validate:"http_url"`
-	AuthURL      string        `env:"RAVELRY_AUTH_URL" validate:"omitempty,http_url"`
-	WebURL       string        `env:"RAVELRY_WEB_URL" envDefault:"https://www.ravelry.com" validate:"http_url"`
-	Timeout      time.Duration `env:"RAVELRY_TIMEOUT"`
+	ClientID     string       `env:"RAVELRY_CLIENT_ID,notEmpty"`
+	ClientSecret string       `env:"RAVELRY_CLIENT_SECRET,notEmpty"`
+	OAuthVersion OAuthVersion `env:"RAVELRY_OAUTH_VERSION" envDefault:"2.0" validate:"oneof=2.0 2.1"`
+	APIURL       string       `env:"RAVELRY_API_URL" envDefault:"https://api.ravelry.com" validate:"http_url"`
+	AuthURL      string       `env:"RAVELRY_AUTH_URL" validate:"omitempty,http_url"`
+	WebURL       string       `env:"RAVELRY_WEB_URL" envDefault:"https://www.ravelry.com" validate:"http_url"`
+	ShortLinkURL string       `env:"RAVELRY_SHORT_LINK_URL" envDefault:"https://ravel.me" validate:"http_url"`
+	// DownloadHosts has entries of the forms host, host:port and *.domain. If it is empty,
+	// Ravelry's own hosts are allowed.
+	DownloadHosts []string      `env:"RAVELRY_DOWNLOAD_HOSTS"`
+	Timeout       time.Duration `env:"RAVELRY_TIMEOUT" validate:"gte=0"`
 }
 
 // Cooldown remembers which tokens Ravelry has rate-limited.
@@ -65,6 +69,7 @@ func NewClient(config Config, options ...Option) *Client {
 	config.Timeout = cmp.Or(config.Timeout, defaultTimeout)
 	config.APIURL = strings.TrimRight(config.APIURL, "/")
 	config.WebURL = strings.TrimRight(config.WebURL, "/")
+	config.ShortLinkURL = strings.TrimRight(config.ShortLinkURL, "/")
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConns = idleConnectionCount
 	transport.MaxIdleConnsPerHost = idleConnectionCount
@@ -77,9 +82,6 @@ func NewClient(config Config, options ...Option) *Client {
 	}
 	return client
 }
-
-// HTTPClient returns the pooled client, for downloads. The request's context must set the timeout.
-func (c *Client) HTTPClient() *http.Client { return c.httpClient }
 
 // WebURL returns the website's base URL, without a trailing slash.
 func (c *Client) WebURL() string { return c.config.WebURL }

@@ -56,9 +56,9 @@ func (d *Download) Close() error {
 	return d.body.Close()
 }
 
-// NewDownloader accepts entries of the forms host, host:port and *.domain. With none, it allows
-// Ravelry's own hosts.
-func NewDownloader(client *Client, allowedHosts []string) *Downloader {
+// NewDownloader returns a Downloader for the client's DownloadHosts.
+func NewDownloader(client *Client) *Downloader {
+	allowedHosts := client.config.DownloadHosts
 	if len(allowedHosts) == 0 {
 		allowedHosts = strings.Split(defaultDownloadHosts, ",")
 	}

@@ -17,11 +17,12 @@ func startFileHost(t *testing.T, config Config, handler http.HandlerFunc) (strin
 	t.Helper()
 	server := httptest.NewServer(handler)
 	t.Cleanup(server.Close)
-	return server.URL, NewDownloader(NewClient(config), []string{server.Listener.Addr().String()})
+	config.DownloadHosts = []string{server.Listener.Addr().String()}
+	return server.URL, NewDownloader(NewClient(config))
 }
 
 func TestDefaultAllowlistMatchesWholeLabels(t *testing.T) {
-	downloader := NewDownloader(NewClient(Config{}), nil)
+	downloader := NewDownloader(NewClient(Config{}))
 	for host, expected := range map[string]bool{
 		"www.ravelry.com":            true,
 		"WWW.Ravelry.com":            true,
@@ -41,11 +42,11 @@ func TestDownloadUsesHTTPSIfWebsiteDoes(t *testing.T) {
 	}))
 	t.Cleanup(server.Close)
 	host := server.Listener.Addr().String()
-	client := NewClient(Config{WebURL: server.URL}, WithTransportWrapper(func(http.RoundTripper) http.RoundTripper {
+	client := NewClient(Config{WebURL: server.URL, DownloadHosts: []string{host}}, WithTransportWrapper(func(http.RoundTripper) http.RoundTripper {
 		return server.Client().Transport
 	}))
 
-	download, err := NewDownloader(client, []string{host}).Open(t.Context(), "http://"+host+"/dls/1/2")
+	download, err := NewDownloader(client).Open(t.Context(), "http://"+host+"/dls/1/2")
 
 	require.NoError(t, err)
 	defer download.Close()

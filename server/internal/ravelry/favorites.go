@@ -10,6 +10,8 @@ const (
 	// favoritesPageSize is the documented maximum for favorites and bundles.
 	favoritesPageSize = 100
 
+	// Unverified: a favorite project in this list includes its owner.
+	bookmarksPathFormat = "/people/%s/favorites/list.json"
 	// Unverified: one response holds every item of a bundle; the documentation lists no paging.
 	bundlePathFormat = "/people/%s/bundles/%d.json"
 )
@@ -41,9 +43,10 @@ type BookmarkPage struct {
 
 // Bundle is a list row.
 type Bundle struct {
-	ID    Int  `json:"id"`
-	Name  Text `json:"name"`
-	Notes Text `json:"notes"`
+	ID        Int  `json:"id"`
+	Name      Text `json:"name"`
+	Notes     Text `json:"notes"`
+	ItemCount Int  `json:"bundled_items_count"`
 }
 
 // BundlePage is one page of a member's bundles.
@@ -62,8 +65,8 @@ type BundledItem struct {
 // ListBookmarks returns favorites of every type, newest first.
 func (c *Client) ListBookmarks(ctx context.Context, token, username string, page int) (BookmarkPage, error) {
 	var response BookmarkPage
-	path := "/people/" + url.PathEscape(username) + "/favorites/list.json"
-	err := c.Get(ctx, token, path, newSearchValues(page, favoritesPageSize, nil), &response)
+	path := fmt.Sprintf(bookmarksPathFormat, url.PathEscape(username))
+	err := c.Get(ctx, token, path, buildPageQuery(page, favoritesPageSize, nil), &response)
 	return response, err
 }
 
@@ -71,7 +74,7 @@ func (c *Client) ListBookmarks(ctx context.Context, token, username string, page
 func (c *Client) ListBundles(ctx context.Context, token, username string, page int) (BundlePage, error) {
 	var response BundlePage
 	path := "/people/" + url.PathEscape(username) + "/bundles/list.json"
-	err := c.Get(ctx, token, path, newSearchValues(page, favoritesPageSize, nil), &response)
+	err := c.Get(ctx, token, path, buildPageQuery(page, favoritesPageSize, nil), &response)
 	return response, err
 }
 

@@ -20,7 +20,10 @@ const (
 	// Unverified: the element shape of selected_forums. Both {forum, position} and a bare forum
 	// are accepted.
 	forumSetsPath = "/forums/sets.json"
-	// Unverified: the status of a reply to a locked topic, and Ravelry's limit on a reply's length.
+	// Unverified: reading posts does not move the member's read marker.
+	postsPathFormat = "/topics/%d/posts.json"
+	// Unverified: a reply to a locked topic gives 403 or another 4xx, and a reply of 20,000
+	// characters is accepted and returned unchanged.
 	replyPathFormat = "/topics/%d/reply.json"
 )
 
@@ -100,7 +103,7 @@ func (c *Client) ListForums(ctx context.Context, token string) ([]Forum, error) 
 // ListTopics returns one page of a forum's topics, each with its Forum set.
 func (c *Client) ListTopics(ctx context.Context, token string, forumID int64, page int) (TopicPage, error) {
 	var response TopicPage
-	query := url.Values{"page": {strconv.Itoa(page)}, "page_size": {strconv.Itoa(topicsPerPage)}}
+	query := buildPageQuery(page, topicsPerPage, nil)
 	err := c.Get(ctx, token, fmt.Sprintf("/forums/%d/topics.json", forumID), query, &response)
 	for index := range response.Topics {
 		response.Topics[index].Forum = response.Forum
@@ -119,7 +122,7 @@ func (c *Client) GetTopic(ctx context.Context, token string, topicID int64) (Top
 
 // ListPosts returns one page of PostsPerPage posts, oldest first.
 func (c *Client) ListPosts(ctx context.Context, token string, topicID int64, page int) ([]Post, error) {
-	return c.queryPosts(ctx, token, topicID, url.Values{"page": {strconv.Itoa(page)}, "page_size": {strconv.Itoa(PostsPerPage)}})
+	return c.queryPosts(ctx, token, topicID, buildPageQuery(page, PostsPerPage, nil))
 }
 
 // ListLatestPosts returns up to count posts, newest first.
@@ -131,7 +134,7 @@ func (c *Client) queryPosts(ctx context.Context, token string, topicID int64, qu
 	var response struct {
 		Posts []Post `json:"posts"`
 	}
-	err := c.Get(ctx, token, fmt.Sprintf("/topics/%d/posts.json", topicID), query, &response)
+	err := c.Get(ctx, token, fmt.Sprintf(postsPathFormat, topicID), query, &response)
 	return response.Posts, err
 }
 

@@ -6,15 +6,6 @@ import (
 	"fmt"
 	"net/url"
 	"slices"
-
-	"golang.org/x/sync/errgroup"
-)
-
-const (
-	// Unverified: the queue accepts this page size. It is the library's documented default.
-	memberListPageSize = 100
-	maxMemberListPages = 200
-	maxParallelPages   = 4
 )
 
 // Volume is a pattern, book or magazine in a member's library. Only GetVolume sets Attachments.
@@ -85,7 +76,7 @@ func (c *Client) ListVolumes(ctx context.Context, token, username string) ([]Vol
 			Paginator Paginator `json:"paginator"`
 		}
 		path := "/people/" + url.PathEscape(username) + "/library/search.json"
-		err := c.Get(ctx, token, path, newSearchValues(page, memberListPageSize, nil), &response)
+		err := c.Get(ctx, token, path, buildPageQuery(page, memberListPageSize, nil), &response)
 		return response.Volumes, response.Paginator, err
 	})
 	slices.SortStableFunc(volumes, func(a, b Volume) int { return b.CreatedAt.Compare(a.CreatedAt.Time) })
@@ -111,29 +102,4 @@ func (c *Client) GenerateDownloadLink(ctx context.Context, libraryToken string, 
 	}
 	err := c.Post(ctx, libraryToken, fmt.Sprintf("/product_attachments/%d/generate_download_link.json", attachmentID), nil, &response)
 	return string(response.Link.URL), err
-}
-
-// listAllPages fails if any page fails, because the app would store a partial list as the whole one.
-func listAllPages[T any](ctx context.Context, getPage func(ctx context.Context, page int) ([]T, Paginator, error)) ([]T, error) {
-	firstRows, paginator, err := getPage(ctx, 1)
-	if err != nil {
-		return nil, err
-	}
-	if paginator.PageCount > maxMemberListPages {
-		return nil, fmt.Errorf("list has more than %d pages: %w", maxMemberListPages, ErrUnavailable)
-	}
-	pages := make([][]T, max(int(paginator.PageCount), 1))
-	pages[0] = firstRows
-	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(maxParallelPages)
-	for index := 1; index < len(pages); index++ {
-		group.Go(func() (err error) {
-			pages[index], _, err = getPage(ctx, index+1)
-			return err
-		})
-	}
-	if err := group.Wait(); err != nil {
-		return nil, err
-	}
-	return slices.Concat(pages...), nil
 }

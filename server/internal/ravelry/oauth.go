@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"golang.org/x/oauth2"
+	"golang.org/x/sync/errgroup"
 )
 
 // OAuthVersion selects one of Ravelry's two authorization servers. A key works with only one.
@@ -135,8 +136,18 @@ func classifyTokenError(err error) error {
 	return failure
 }
 
-// RevokeToken revokes an access or refresh token (RFC 7009).
-func (o *OAuth) RevokeToken(ctx context.Context, token string) error {
+// RevokeTokens revokes each access or refresh token that is not empty (RFC 7009).
+func (o *OAuth) RevokeTokens(ctx context.Context, tokens ...string) error {
+	var group errgroup.Group
+	for _, token := range tokens {
+		if token != "" {
+			group.Go(func() error { return o.revokeToken(ctx, token) })
+		}
+	}
+	return group.Wait()
+}
+
+func (o *OAuth) revokeToken(ctx context.Context, token string) error {
 	ctx, cancel := context.WithTimeout(ctx, o.client.config.Timeout)
 	defer cancel()
 	form := url.Values{"token": {token}}

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"net/url"
-	"strconv"
 	"strings"
 )
 
@@ -59,7 +58,7 @@ func (c *Client) SearchPatterns(ctx context.Context, token string, query Pattern
 }
 
 func (q PatternQuery) toValues() url.Values {
-	values := newSearchValues(q.Page, q.PageSize, map[string]string{
+	values := buildPageQuery(q.Page, q.PageSize, map[string]string{
 		"query":           q.Text,
 		"sort":            q.Sort,
 		"pc":              strings.Join(q.Categories, "|"),
@@ -92,15 +91,4 @@ func (q PatternQuery) listAvailabilities() []string {
 		availabilities = append(availabilities, paidAvailability)
 	}
 	return availabilities
-}
-
-// newSearchValues returns the paging parameters and the parameters that are not empty.
-func newSearchValues(page, pageSize int, parameters map[string]string) url.Values {
-	values := url.Values{"page": {strconv.Itoa(page)}, "page_size": {strconv.Itoa(pageSize)}}
-	for name, value := range parameters {
-		if value != "" {
-			values.Set(name, value)
-		}
-	}
-	return values
 }

@@ -3,6 +3,7 @@ package ravelry
 import (
 	"context"
 	"net/url"
+	"slices"
 	"strconv"
 )
 
@@ -21,8 +22,12 @@ const (
 )
 
 // ClearedProjectValue is the JSON value of a field that an update empties.
-// Unverified: null clears a project's date, pattern link or craft.
+// Unverified: null clears a project's date, pattern link or craft, and "" clears its notes.
 var ClearedProjectValue any
+
+// MaxProjectNotesLength counts Unicode code points.
+// Unverified: Ravelry stores notes of this length.
+const MaxProjectNotesLength = 10_000
 
 // Project is a member's project. List rows have FirstPhoto; only a single project has Notes and
 // Photos; User is absent from a member's own list.
@@ -66,24 +71,33 @@ func buildProjectPath(username, name string) string {
 	return "/projects/" + url.PathEscape(username) + "/" + name + ".json"
 }
 
-func buildProjectPageQuery(page, pageSize int) url.Values {
-	return url.Values{"page": {strconv.Itoa(page)}, "page_size": {strconv.Itoa(pageSize)}}
+// ListProjects returns all of a member's projects, newest first.
+func (c *Client) ListProjects(ctx context.Context, token, username string) ([]Project, error) {
+	projects, err := listAllPages(ctx, func(ctx context.Context, page int) ([]Project, Paginator, error) {
+		return c.getProjectPage(ctx, token, username, page)
+	})
+	// A project created between two requests repeats a row across their page boundary.
+	return slices.CompactFunc(projects, func(a, b Project) bool { return a.ID == b.ID }), err
 }
 
-// ListProjects returns one page of a member's projects, newest first.
-func (c *Client) ListProjects(ctx context.Context, token, username string, page, pageSize int) (ProjectPage, error) {
-	query := buildProjectPageQuery(page, pageSize)
-	query.Set("sort", "created_")
+// ListRecentProjects returns the first page of ListProjects.
+func (c *Client) ListRecentProjects(ctx context.Context, token, username string) ([]Project, error) {
+	projects, _, err := c.getProjectPage(ctx, token, username, 1)
+	return projects, err
+}
+
+func (c *Client) getProjectPage(ctx context.Context, token, username string, page int) ([]Project, Paginator, error) {
 	var response ProjectPage
+	query := buildPageQuery(page, memberListPageSize, map[string]string{"sort": "created_"})
 	err := c.Get(ctx, token, buildProjectPath(username, "list"), query, &response)
-	return response, err
+	return response.Projects, response.Paginator, err
 }
 
 // ListPatternProjects returns one page of the projects with a photo that were made from a pattern.
 func (c *Client) ListPatternProjects(ctx context.Context, token string, patternID int64, page, pageSize int) (ProjectPage, error) {
 	path := "/patterns/" + strconv.FormatInt(patternID, 10) + "/projects.json"
 	var response ProjectPage
-	err := c.Get(ctx, token, path, buildProjectPageQuery(page, pageSize), &response)
+	err := c.Get(ctx, token, path, buildPageQuery(page, pageSize, nil), &response)
 	return response, err
 }
 

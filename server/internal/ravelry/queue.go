@@ -37,7 +37,7 @@ func (c *Client) ListQueue(ctx context.Context, token, username string, patternI
 			Entries   []QueueEntry `json:"queued_projects"`
 			Paginator Paginator    `json:"paginator"`
 		}
-		err := c.Get(ctx, token, buildQueuePath(username, "list.json"), newSearchValues(page, memberListPageSize, filter), &response)
+		err := c.Get(ctx, token, buildQueuePath(username, "list.json"), buildPageQuery(page, memberListPageSize, filter), &response)
 		return response.Entries, response.Paginator, err
 	})
 	slices.SortStableFunc(entries, func(a, b QueueEntry) int { return cmp.Compare(a.Position, b.Position) })

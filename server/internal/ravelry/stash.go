@@ -64,7 +64,7 @@ func (c *Client) ListStash(ctx context.Context, token, username string, page, pa
 		Paginator Paginator `json:"paginator"`
 	}
 	path := "/people/" + url.PathEscape(username) + "/stash/unified/list.json"
-	if err := c.Get(ctx, token, path, newSearchValues(page, pageSize, nil), &response); err != nil {
+	if err := c.Get(ctx, token, path, buildPageQuery(page, pageSize, nil), &response); err != nil {
 		return StashPage{}, err
 	}
 	result := StashPage{IsLast: len(response.Rows) < pageSize || int(response.Paginator.LastPage) == page}
@@ -84,4 +84,20 @@ func (c *Client) GetStashEntry(ctx context.Context, token, username string, id i
 	}
 	err := c.Get(ctx, token, fmt.Sprintf("/people/%s/stash/%d.json", url.PathEscape(username), id), nil, &response)
 	return response.Entry, response.Owner, err
+}
+
+// GetStashEntryID returns the id of the entry in username's stash that has this permalink.
+func (c *Client) GetStashEntryID(ctx context.Context, token, username, permalink string) (int64, error) {
+	var response struct {
+		Entry StashEntry `json:"stash"`
+	}
+	path := fmt.Sprintf("/people/%s/stash/%s.json", url.PathEscape(username), url.PathEscape(permalink))
+	if err := c.Get(ctx, token, path, nil, &response); err != nil {
+		return 0, err
+	}
+	// Paths such as stash/list.json and stash/search.json succeed without naming an entry.
+	if response.Entry.ID == 0 {
+		return 0, fmt.Errorf("the response has no stash entry: %w", ErrNotFound)
+	}
+	return int64(response.Entry.ID), nil
 }

@@ -82,7 +82,7 @@ func (c *Client) SearchYarns(ctx context.Context, token string, query YarnQuery)
 		Yarns     []Yarn    `json:"yarns"`
 		Paginator Paginator `json:"paginator"`
 	}
-	err := c.Get(ctx, token, "/yarns/search.json", newSearchValues(query.Page, query.PageSize, map[string]string{
+	err := c.Get(ctx, token, "/yarns/search.json", buildPageQuery(query.Page, query.PageSize, map[string]string{
 		"query":              query.Text,
 		"sort":               query.Sort,
 		"weight":             strings.Join(query.Weights, "|"),
@@ -131,7 +131,7 @@ func (c *Client) SearchYarnCompanies(ctx context.Context, token, text string, pa
 	var response struct {
 		Companies []YarnCompany `json:"yarn_companies"`
 	}
-	values := newSearchValues(1, pageSize, map[string]string{"query": text})
+	values := buildPageQuery(1, pageSize, map[string]string{"query": text})
 	err := c.Get(ctx, token, "/yarn_companies/search.json", values, &response)
 	return response.Companies, err
 }

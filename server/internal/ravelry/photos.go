@@ -3,21 +3,9 @@ package ravelry
 import (
 	"cmp"
 	"context"
-	"errors"
-	"net/http"
+	"fmt"
 	"strings"
 )
-
-const currentUserPath = "/current_user.json"
-
-// Paginator describes one page of a list. Page numbers start at 1.
-type Paginator struct {
-	Page      Int `json:"page"`
-	PageSize  Int `json:"page_size"`
-	PageCount Int `json:"page_count"`
-	LastPage  Int `json:"last_page"`
-	Results   Int `json:"results"`
-}
 
 // Photo lists the renditions of one photo.
 type Photo struct {
@@ -48,37 +36,6 @@ func (p *Photo) GetThumbURL() string {
 	return cmp.Or(upgradeImageURL(cmp.Or(p.Small2URL, p.SmallURL, p.MediumURL)), p.GetURL())
 }
 
-// User is a Ravelry member.
-type User struct {
-	ID            Int  `json:"id"`
-	Username      Text `json:"username"`
-	SmallPhotoURL Text `json:"small_photo_url"`
-	PhotoURL      Text `json:"photo_url"`
-}
-
-// GetAvatarURL returns the member's picture, or "" if there is none.
-func (u *User) GetAvatarURL() string {
-	if u == nil {
-		return ""
-	}
-	return upgradeImageURL(cmp.Or(u.PhotoURL, u.SmallPhotoURL))
-}
-
-// GetCurrentUser returns the member who owns token.
-func (c *Client) GetCurrentUser(ctx context.Context, token string) (User, error) {
-	var response struct {
-		User User `json:"user"`
-	}
-	request := Request{Method: http.MethodGet, Path: currentUserPath, Token: token}
-	if err := c.Do(ctx, request, &response); err != nil {
-		return User{}, err
-	}
-	if response.User.ID == 0 || response.User.Username == "" {
-		return User{}, request.newTransportError(errors.New("the response has no user id or username"))
-	}
-	return response.User, nil
-}
-
 // upgradeImageURL rewrites the http:// URLs of old records, which phones refuse to load.
 func upgradeImageURL(imageURL Text) string {
 	rest, isInsecure := strings.CutPrefix(string(imageURL), "http://")
@@ -87,4 +44,28 @@ func upgradeImageURL(imageURL Text) string {
 		return "https://" + rest
 	}
 	return string(imageURL)
+}
+
+// GetLargestPhotoURL returns the URL of a photo's widest rendition, or ErrNotFound.
+func (c *Client) GetLargestPhotoURL(ctx context.Context, token string, photoID int64) (string, error) {
+	var response struct {
+		Sizes []struct {
+			URL        Text   `json:"url"`
+			Dimensions [2]Int `json:"dimensions"`
+		} `json:"sizes"`
+	}
+	if err := c.Get(ctx, token, fmt.Sprintf("/photos/%d/sizes.json", photoID), nil, &response); err != nil {
+		return "", err
+	}
+	var largestURL Text
+	var largestWidth Int
+	for _, size := range response.Sizes {
+		if size.URL != "" && size.Dimensions[0] >= largestWidth {
+			largestURL, largestWidth = size.URL, size.Dimensions[0]
+		}
+	}
+	if largestURL == "" {
+		return "", fmt.Errorf("photo %d has no rendition: %w", photoID, ErrNotFound)
+	}
+	return upgradeImageURL(largestURL), nil
 }
