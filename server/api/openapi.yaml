@@ -639,6 +639,7 @@ paths:
   /patterns/filters:
     get:
       operationId: getPatternFilters
+      x-cacheable: true
       tags:
         - catalog
       security:
@@ -656,6 +657,7 @@ paths:
   /patterns/{patternId}:
     get:
       operationId: getPattern
+      x-cacheable: true
       tags:
         - catalog
       security:
@@ -681,6 +683,7 @@ paths:
   /patterns/{patternId}/yarns:
     get:
       operationId: listSuggestedYarns
+      x-cacheable: true
       tags:
         - catalog
       security:
@@ -803,6 +806,7 @@ paths:
   /yarns/filters:
     get:
       operationId: getYarnFilters
+      x-cacheable: true
       tags:
         - catalog
       security:
@@ -845,6 +849,7 @@ paths:
   /yarns/{yarnId}:
     get:
       operationId: getYarn
+      x-cacheable: true
       tags:
         - catalog
       security:
@@ -1394,7 +1399,7 @@ paths:
           schema:
             type: string
           x-oapi-codegen-extra-tags:
-            validate: omitempty,max=100
+            validate: omitempty,max=100,startsnotwith=.
       responses:
         '200':
           description: The project.

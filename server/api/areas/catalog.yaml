@@ -93,6 +93,7 @@ paths:
   /patterns/filters:
     get:
       operationId: getPatternFilters
+      x-cacheable: true
       tags: [catalog]
       security: [{ bearerAuth: [] }]
       summary: List the pattern filter groups in their default order.
@@ -107,6 +108,7 @@ paths:
   /patterns/{patternId}:
     get:
       operationId: getPattern
+      x-cacheable: true
       tags: [catalog]
       security: [{ bearerAuth: [] }]
       summary: Get a pattern. The record has no per-member field.
@@ -126,6 +128,7 @@ paths:
   /patterns/{patternId}/yarns:
     get:
       operationId: listSuggestedYarns
+      x-cacheable: true
       tags: [catalog]
       security: [{ bearerAuth: [] }]
       summary: List a pattern's suggested yarns with `yardsPerSkein` and `thumbUrl` resolved.
@@ -211,6 +214,7 @@ paths:
   /yarns/filters:
     get:
       operationId: getYarnFilters
+      x-cacheable: true
       tags: [catalog]
       security: [{ bearerAuth: [] }]
       summary: List the yarn filter groups `weight` and `fiber`.
@@ -244,6 +248,7 @@ paths:
   /yarns/{yarnId}:
     get:
       operationId: getYarn
+      x-cacheable: true
       tags: [catalog]
       security: [{ bearerAuth: [] }]
       summary: Get a yarn.

@@ -54,7 +54,7 @@ paths:
           in: query
           description: The owner's username. The default is the signed-in member.
           schema: { type: string }
-          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=100' }
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=100,startsnotwith=.' }
       responses:
         '200':
           description: The project.

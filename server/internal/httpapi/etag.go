@@ -21,11 +21,8 @@ func (w *etagWriter) WriteHeader(status int) {
 	w.status = status
 	w.isBuffering = w.isGet && status == http.StatusOK && w.Header().Get("Content-Type") == "application/json"
 	if w.Header().Get("Cache-Control") == "" {
-		cacheControl := "no-store"
-		if w.isBuffering {
-			cacheControl = "private, no-cache"
-		}
-		w.Header().Set("Cache-Control", cacheControl)
+		// The HTTP cache of iOS is on disk, and would outlive sign-out.
+		w.Header().Set("Cache-Control", "no-store")
 	}
 	if !w.isBuffering {
 		w.ResponseWriter.WriteHeader(status)

@@ -35,6 +35,8 @@ type policy struct {
 	MaxBodyBytes   int64  `yaml:"x-max-body-bytes"`
 	TimeoutSeconds int    `yaml:"x-timeout-seconds"`
 	SkipRateLimit  bool   `yaml:"x-skip-rate-limit"`
+	// IsCacheable lets the device store a response that has no member data, and revalidate its ETag.
+	IsCacheable bool `yaml:"x-cacheable"`
 }
 
 func (p policy) isPublic() bool { return p.Security != nil && len(*p.Security) == 0 }
@@ -80,6 +82,9 @@ func (e policyEnforcer) enforce(next http.Handler) http.Handler {
 		if err != nil {
 			writeError(w, r, err)
 			return
+		}
+		if current.IsCacheable {
+			w.Header().Set("Cache-Control", "private, no-cache")
 		}
 		next.ServeHTTP(w, r.WithContext(ctx))
 	})

@@ -52,13 +52,20 @@ func TestJSONIsGzippedOnRequest(t *testing.T) {
 func TestAMatchingETagGivesNotModified(t *testing.T) {
 	t.Parallel()
 	client := testserver.Start(t).SignIn(t, "wren")
-	etag := client.Get(t, "/stash").Header.Get("ETag")
+	etag := client.Get(t, "/patterns/101").Header.Get("ETag")
 
 	for ifNoneMatch, expected := range map[string]int{etag: http.StatusNotModified, `W/"other"`: http.StatusOK} {
-		actual := client.Do(t, http.MethodGet, "/stash", nil, http.Header{"If-None-Match": {ifNoneMatch}})
+		actual := client.Do(t, http.MethodGet, "/patterns/101", nil, http.Header{"If-None-Match": {ifNoneMatch}})
 
 		assert.Equal(t, expected, actual.Status)
 	}
+}
+
+func TestACatalogRecordMayBeStoredAndRevalidated(t *testing.T) {
+	t.Parallel()
+	actual := testserver.Start(t).SignIn(t, "wren").Get(t, "/patterns/101")
+
+	assert.Equal(t, "private, no-cache", actual.Header.Get("Cache-Control"))
 }
 
 func TestAResponseWithTokensIsNotCacheable(t *testing.T) {

@@ -66,6 +66,13 @@ func TestAnotherMembersProjectIsNotOwn(t *testing.T) {
 	require.False(t, actual.IsOwn)
 }
 
+func TestOwnerCannotBeADotSegment(t *testing.T) {
+	t.Parallel()
+	actual := testserver.Start(t).SignIn(t, "wren").Get(t, "/projects/5001?owner=..")
+
+	require.Equal(t, api.ErrorCodeInvalidRequest, actual.GetErrorCode(t))
+}
+
 func TestGalleryPagesHoldEveryProjectOnce(t *testing.T) {
 	_, client := startAsWren(t)
 	patternID := *getProject(t, client, socksID).PatternID

@@ -85,6 +85,12 @@ func TestAnotherMemberGetsNoneOfTheOwnersData(t *testing.T) {
 	})
 }
 
+func TestAResponseWithMemberDataForbidsCaching(t *testing.T) {
+	runForEachOperation(t, startServer(t), func(o operation) bool { return samples[o.ID].access != accessShared }, func(c testCase) {
+		assert.Equal(c.t, "no-store", c.sendAsOwner().Header.Get("Cache-Control"))
+	})
+}
+
 func TestAnotherMembersWritesChangeNoneOfTheOwnersData(t *testing.T) {
 	server := startServer(t)
 	other := server.SignIn(t, otherMember)
