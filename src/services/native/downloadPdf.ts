@@ -18,11 +18,15 @@ const STALL_TIMEOUT_MS = 60_000;
 /** Neither platform reports a failed write, so a failure below this free space is a full disk. */
 const MIN_FREE_BYTES = 10 * 1024 * 1024;
 
+function getWrittenSize(file: File): number {
+  return file.exists ? file.size : 0;
+}
+
 /** Android sets no read timeout on downloads to a file. Returns a function that stops watching. */
 function watchForStall(file: File, onStall: () => void): () => void {
   let previousSize = 0;
   const interval = setInterval(() => {
-    const size = file.exists ? file.size : 0;
+    const size = getWrittenSize(file);
     if (size === previousSize) onStall();
     previousSize = size;
   }, STALL_TIMEOUT_MS);
@@ -37,8 +41,13 @@ async function receiveBody(request: TransferRequest, file: File): Promise<Respon
   const headers = { ...request.headers, 'Accept-Encoding': 'identity' };
   const task = ReactNativeBlobUtil.config({ path }).fetch('GET', request.url, headers);
 
+  // Without a Content-Length, Android reports 0 received bytes until the end.
   task.progress({ interval: 100 }, (received, total) =>
-    request.onProgress?.({ transferredBytes: received, totalBytes: total > 0 ? total : null }),
+    request.onProgress?.(
+      total > 0
+        ? { transferredBytes: received, totalBytes: total }
+        : { transferredBytes: getWrittenSize(file), totalBytes: null },
+    ),
   );
 
   const cancelTask = (): void => void task.cancel();

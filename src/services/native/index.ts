@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 
 import type { Services } from '../services';
@@ -29,6 +30,9 @@ function readApiUrl(): string {
 }
 
 export function createNativeServices(): Services {
+  // By default NetInfo polls a Google server on iOS. The app reads only `isConnected`.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
   return {
     // First, so that a failure in the rest of the startup is reported.
     crashReporter: createCrashReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),

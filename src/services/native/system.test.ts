@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { waitFor } from '@testing-library/react-native';
 import * as ExpoHaptics from 'expo-haptics';
 import * as ExpoKeepAwake from 'expo-keep-awake';
@@ -40,6 +41,12 @@ beforeEach(() => {
 describe('configuration', () => {
   test('removes a trailing slash from the API URL', () => {
     expect(createNativeServices().apiUrl).toBe('https://api.test');
+  });
+
+  test('turns off the requests that NetInfo sends to a third party', () => {
+    createNativeServices();
+
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
   });
 
   test('names the variable when the API URL is missing', () => {

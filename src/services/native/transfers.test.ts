@@ -16,7 +16,13 @@ const request = {
 };
 
 /** Mirrors react-native-blob-util: the body goes to the configured path, whatever the status. */
-function stubDownload({ status = 200, body = PDF, headers, ending = 'complete' } = {}) {
+function stubDownload({
+  status = 200,
+  body = PDF,
+  headers,
+  ending = 'complete',
+  progress = [5, PDF.length],
+} = {}) {
   const fetch = jest.fn();
   ReactNativeBlobUtil.config.mockImplementation(({ path }) => {
     let rejectTask;
@@ -27,7 +33,7 @@ function stubDownload({ status = 200, body = PDF, headers, ending = 'complete' }
       if (ending === 'complete') resolve({ info: () => info });
       if (ending === 'error') reject(new Error('Download interrupted.'));
     });
-    task.progress = (_options, listener) => listener(5, PDF.length);
+    task.progress = (_options, listener) => listener(...progress);
     task.cancel = () => rejectTask(new Error('canceled'));
     return { fetch: fetch.mockReturnValue(task) };
   });
@@ -75,6 +81,15 @@ describe('downloadPdf', () => {
     await downloadPdf({ ...request, onProgress });
 
     expect(onProgress).toHaveBeenCalledWith({ transferredBytes: 5, totalBytes: PDF.length });
+  });
+
+  test('reports the written size as progress when the length is undeclared', async () => {
+    stubDownload({ headers: {}, progress: [0, -1] });
+    const onProgress = jest.fn();
+
+    await downloadPdf({ ...request, onProgress });
+
+    expect(onProgress).toHaveBeenCalledWith({ transferredBytes: PDF.length, totalBytes: null });
   });
 
   test('returns the status and JSON body of an error response', async () => {
