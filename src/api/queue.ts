@@ -22,9 +22,12 @@ export function refetchQueue(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: QUEUE_QUERY_KEY });
 }
 
+/** The most recent write of each account. */
+const latestWrites = new WeakMap<QueryClient, Promise<unknown>>();
+
 /**
- * Shows `update` while `write` runs and undoes it if `write` fails. Either way the queue is then
- * refetched, since the member can also change it on the website.
+ * Shows `update` while `write` runs and undoes it if `write` fails. Writes are sent in order, since
+ * a position depends on the previous moves. The queue is refetched after the last one.
  */
 export async function writeQueueOptimistically(
   queryClient: QueryClient,
@@ -34,13 +37,16 @@ export async function writeQueueOptimistically(
   await queryClient.cancelQueries({ queryKey: QUEUE_QUERY_KEY });
   const previousEntries = queryClient.getQueryData<QueueEntry[]>(QUEUE_QUERY_KEY);
   queryClient.setQueryData(QUEUE_QUERY_KEY, previousEntries && update(previousEntries));
+
+  const currentWrite = (latestWrites.get(queryClient) ?? Promise.resolve()).then(write, write);
+  latestWrites.set(queryClient, currentWrite);
   try {
-    await write();
+    await currentWrite;
   } catch (error) {
     queryClient.setQueryData(QUEUE_QUERY_KEY, previousEntries);
     throw error;
   } finally {
-    refetchQueue(queryClient);
+    if (latestWrites.get(queryClient) === currentWrite) refetchQueue(queryClient);
   }
 }
 

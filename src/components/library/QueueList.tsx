@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
 import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useQueue } from '@/api/queue';
 import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { DataList } from '@/components/data/DataList';
 import type { QueueEntry } from '@/domain/queue';
@@ -11,6 +13,7 @@ import { formatCount } from '@/domain/text';
 import { useStashLimits } from '@/hooks/patterns/useStashLimits';
 
 import { QueueEntryMenu } from './QueueEntryMenu';
+import { QueueReorderList } from './QueueReorderList';
 import { QueueRow } from './QueueRow';
 import { RemoveEntryDialog } from './RemoveEntryDialog';
 
@@ -22,6 +25,7 @@ export function QueueList(): ReactElement {
   const stash = useStashLimits();
   const [menuEntry, setMenuEntry] = useState<QueueEntry | null>(null);
   const [entryToRemove, setEntryToRemove] = useState<QueueEntry | null>(null);
+  const [isReordering, setIsReordering] = useState(false);
   const entries = query.data ?? [];
   const stashLimits = stash.query.data ? stash.limits : null;
 
@@ -37,6 +41,30 @@ export function QueueList(): ReactElement {
     [stashLimits],
   );
 
+  const header = (
+    <View className="-mb-2 -mt-1.5 min-h-11 flex-row items-center justify-between">
+      <AppText variant="caption" className="shrink">
+        {formatCount(entries.length, 'planned project')}
+      </AppText>
+      {(entries.length > 1 || isReordering) && (
+        <Button
+          label={isReordering ? 'Done' : 'Reorder'}
+          variant="text"
+          size="small"
+          onPress={() => setIsReordering(!isReordering)}
+        />
+      )}
+    </View>
+  );
+
+  if (isReordering) {
+    return (
+      <>
+        <View className="px-4 pt-3">{header}</View>
+        <QueueReorderList entries={entries} />
+      </>
+    );
+  }
   return (
     <>
       <DataList
@@ -45,11 +73,7 @@ export function QueueList(): ReactElement {
         getKey={getEntryId}
         renderItem={renderEntry}
         onRefresh={() => Promise.all([query.refetch(), stash.query.refetch()])}
-        header={
-          entries.length > 0 && (
-            <AppText variant="caption">{formatCount(entries.length, 'planned project')}</AppText>
-          )
-        }
+        header={entries.length > 0 && header}
         emptyState={
           <EmptyState
             icon={ListOrderedIcon}
@@ -65,7 +89,7 @@ export function QueueList(): ReactElement {
       {menuEntry && (
         <QueueEntryMenu
           entry={menuEntry}
-          position={entries.findIndex(({ id }) => id === menuEntry.id) + 1}
+          index={entries.findIndex(({ id }) => id === menuEntry.id)}
           entryCount={entries.length}
           onRemove={() => setEntryToRemove(menuEntry)}
           onClose={() => setMenuEntry(null)}

@@ -1,6 +1,7 @@
-import { failWith, NO_RESPONSE, renderApp, type Handlers } from '../../../test/app';
+import { failWith, NO_RESPONSE, renderApp, type Handlers, type TestApp } from '../../../test/app';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { navigationRef } from '@/navigation/navigationRef';
 import { recordPdf } from '@/storage/pdfStore';
@@ -68,6 +69,47 @@ describe('the queue', () => {
     expect(app.api.getCalls(MOVE_ROUTE)).toMatchObject([
       { pathParams: { entryId: '2' }, body: { position: 1 } },
     ]);
+  });
+
+  async function dragFirstEntryDown(app: TestApp) {
+    await app.user.press(await findButton('Reorder'));
+    await act(async () =>
+      screen.UNSAFE_getByType(DraggableFlatList).props.onDragEnd({ from: 0, to: 1 }),
+    );
+  }
+
+  test('sends the position of a dragged entry', async () => {
+    const app = await openSegment('Queue', { [MOVE_ROUTE]: NO_RESPONSE });
+    const expected = [{ pathParams: { entryId: '1' }, body: { position: 2 } }];
+
+    await dragFirstEntryDown(app);
+
+    await waitFor(() => expect(app.api.getCalls(MOVE_ROUTE)).toMatchObject(expected));
+  });
+
+  test('undoes a refused drag', async () => {
+    const app = await openSegment('Queue', { [MOVE_ROUTE]: failWith(403, 'forbidden') });
+
+    await dragFirstEntryDown(app);
+
+    await screen.findByText(/doesn’t have access/);
+    await waitFor(() =>
+      expect(screen.getAllByRole('button', { name: /^Move / })[0]).toHaveAccessibleName(
+        'Move Lantern Scarf',
+      ),
+    );
+  });
+
+  test('holds a second move until the first is answered', async () => {
+    const app = await openSegment('Queue', { [MOVE_ROUTE]: NO_RESPONSE });
+    await app.user.press(await findButton('Move or remove Blanket'));
+    await app.user.press(await findButton('Move up'));
+
+    await app.user.press(await findButton('Move or remove Blanket'));
+    await app.user.press(await findButton('Move down'));
+
+    await findButton(/^2\. Blanket/);
+    expect(app.api.getCalls(MOVE_ROUTE)).toHaveLength(1);
   });
 
   test('undoes a refused move', async () => {

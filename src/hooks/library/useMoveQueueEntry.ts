@@ -9,7 +9,7 @@ interface QueueMove {
   position: number;
 }
 
-export function useMoveQueueEntry(): (move: QueueMove) => void {
+export function useMoveQueueEntry(onSettled?: () => void): (move: QueueMove) => void {
   const { api, queryClient } = useAccountScope();
   return useApiMutation({
     mutationFn: ({ entryId, position }: QueueMove) =>
@@ -22,5 +22,7 @@ export function useMoveQueueEntry(): (move: QueueMove) => void {
             body: { position },
           }),
       ),
+    onSuccess: onSettled,
+    onError: onSettled,
   }).submit;
 }
