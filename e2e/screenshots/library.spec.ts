@@ -8,6 +8,7 @@ import {
   openPatternPdf,
   openSegment,
   scrollToPdfPage,
+  zoomGuidedPage,
 } from '../support/library';
 import { getButton, openProject } from '../support/projects';
 import { expect, test } from '../support/screenshotFixtures';
@@ -35,6 +36,9 @@ test('queue and library', async ({ page, signIn, setOffline, captureScreen }) =>
   await getButton(page, 'Remove from queue').click();
   await captureScreen('library-queue-remove');
   await getButton(page, 'Cancel').click();
+  await getButton(page, 'Reorder').click();
+  await captureScreen('library-queue-reorder');
+  await getButton(page, 'Done').click();
   await page.mouse.move(150, 400);
   await page.mouse.wheel(0, 3000);
   await waitForText(page, 'No linked pattern');
@@ -59,7 +63,7 @@ test('empty lists', async ({ page, signIn, ravelry, captureScreen }) => {
   await waitForText(page, 'That didn’t load');
   await captureScreen('library-queue-error');
   await ravelry.clearFaults();
-  await getButton(page, 'Retry').first().click();
+  await getButton(page, 'Retry').last().click();
   await waitForText(page, 'Your queue is empty');
   await captureScreen('library-queue-empty');
   await openSegment(page, 'Library');
@@ -144,13 +148,16 @@ test('viewer and downloads', async ({ page, signIn, captureScreen }) => {
   await expectPdfPage(page, 1);
   await scrollToPdfPage(page, 2);
   await getButton(page, 'Show row guide').click();
-  await dragRowGuide(page, 40);
+  await expectPdfPage(page, 2);
+  await dragRowGuide(page, 20);
   await getButton(page, 'Add a row').click();
   await captureScreen('pdf-viewer-project');
   await getButton(page, 'Add a row').click();
+  await zoomGuidedPage(page, 2);
+  await captureScreen('pdf-viewer-zoomed');
   const portrait = page.viewportSize()!;
   await page.setViewportSize({ width: portrait.height, height: portrait.width });
-  await scrollToPdfPage(page, 2);
+  await expectPdfPage(page, 2);
   await captureScreen('pdf-viewer-landscape');
   await page.setViewportSize(portrait);
   await getButton(page, /^Page \d of 4/).click();

@@ -30,10 +30,27 @@ export function getRowGuide(page: Page): Locator {
   return page.getByRole('slider', { name: 'Row guide' });
 }
 
-export async function getRowGuideTop(page: Page): Promise<number> {
+async function getRowGuideTop(page: Page): Promise<number> {
   const box = await getRowGuide(page).boundingBox();
   if (!box) throw new Error('The row guide is not visible');
   return Math.round(box.y);
+}
+
+/** The center of the row guide, as a fraction of the height of the page under it. */
+export async function getGuidedRow(page: Page, pageNumber: number): Promise<number> {
+  const guideBox = await getRowGuide(page).boundingBox();
+  const pageBox = await page.getByRole('img', { name: `PDF page ${pageNumber}` }).boundingBox();
+  if (!guideBox || !pageBox) throw new Error(`The guide or page ${pageNumber} is not visible`);
+  return (guideBox.y + guideBox.height / 2 - pageBox.y) / pageBox.height;
+}
+
+/** Double-taps the page above the row guide, and waits until it has twice its size. */
+export async function zoomGuidedPage(page: Page, pageNumber: number): Promise<void> {
+  const image = page.getByRole('img', { name: `PDF page ${pageNumber}` });
+  const getHeight = async (): Promise<number> => (await image.boundingBox())?.height ?? 0;
+  const initialHeight = await getHeight();
+  await page.mouse.dblclick(40, (await getRowGuideTop(page)) - 10);
+  await expect.poll(getHeight).toBeCloseTo(2 * initialHeight, 0);
 }
 
 export async function dragRowGuide(page: Page, offsetY: number): Promise<void> {

@@ -42,11 +42,14 @@ export function usePdfListing({
   });
 }
 
-export function getPdfUrl(
+/** Returns the URL of a file, and its route template for failure reports. */
+export function getPdfEndpoint(
   apiUrl: string,
   { patternId, volumeId }: PdfOrigin,
   fileId: string,
-): string {
-  const resourcePath = volumeId === undefined ? `patterns/${patternId}` : `library/${volumeId}`;
-  return `${apiUrl}/${resourcePath}/pdf?fileId=${encodeURIComponent(fileId)}`;
+): { url: string; route: string } {
+  const query = `fileId=${encodeURIComponent(fileId)}`;
+  return volumeId === undefined
+    ? { url: `${apiUrl}/patterns/${patternId}/pdf?${query}`, route: '/patterns/{patternId}/pdf' }
+    : { url: `${apiUrl}/library/${volumeId}/pdf?${query}`, route: '/library/{volumeId}/pdf' };
 }

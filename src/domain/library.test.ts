@@ -1,6 +1,12 @@
 import { createPatternSummary } from '../../test/fixtures/catalog';
 import { createQueueEntry, createSavedPdf } from '../../test/fixtures/library';
-import { belongsToOrigin, formatFileName, formatFileSize, parsePageNumber } from './pdfs';
+import {
+  belongsToOrigin,
+  formatFileName,
+  formatFileSize,
+  getFileLabel,
+  parsePageNumber,
+} from './pdfs';
 import { getShortfall, moveEntry } from './queue';
 import { INITIAL_POSITION, mergePositions, selectPdfToResume } from './readingPositions';
 import { createTextMatcher } from './textSearch';
@@ -12,6 +18,15 @@ const createPosition = (updatedAt: number, pageNumber = 1) => ({
 });
 
 describe('PDFs', () => {
+  test.each([
+    ['lantern_scarf_Charts.pdf', 'Charts'],
+    ['Lantern Scarf - Deutsch.pdf', 'Deutsch'],
+    ['lantern_scarf.pdf', ''],
+    ['lantern_scarfs.pdf', 'Lantern scarfs'],
+  ])('labels %s of Lantern Scarf as "%s"', (fileName, expected) => {
+    expect(getFileLabel(createSavedPdf({ fileName }))).toBe(expected);
+  });
+
   test.each([
     [0, '0 KB'],
     [1, '1 KB'],

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Schemas } from '@/api/client';
+
 const BYTES_PER_KILOBYTE = 1000;
 const SIZE_UNITS = ['KB', 'MB', 'GB'] as const;
 
@@ -37,6 +39,11 @@ export function belongsToOrigin(pdf: SavedPdf, origin: PdfOrigin): boolean {
   );
 }
 
+/** Returns the listing's web page, unless it has none that a browser may open. */
+export function getListingWebUrl({ webUrl }: Schemas['PdfListing']): string | null {
+  return webUrl !== null && /^https?:\/\//i.test(webUrl) ? webUrl : null;
+}
+
 export function getTotalSize(pdfs: readonly SavedPdf[]): number {
   return pdfs.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
 }
@@ -51,6 +58,13 @@ export function formatFileName(fileName: string): string {
     .replace(/[_\s]+/g, ' ')
     .trim();
   return label === '' ? 'PDF' : label.charAt(0).toUpperCase() + label.slice(1);
+}
+
+/** Returns what the file's name adds to the title, such as "Charts". It can be empty. */
+export function getFileLabel({ title, fileName }: SavedPdf): string {
+  const label = formatFileName(fileName);
+  const startsWithTitle = `${label} `.toLowerCase().startsWith(`${title} `.toLowerCase());
+  return startsWithTitle ? label.slice(title.length).replace(/^[\s-]+/, '') : label;
 }
 
 /** Returns, for example, "640 KB" or "2.4 MB", in the decimal units that phones use. */

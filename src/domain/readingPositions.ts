@@ -5,10 +5,7 @@ import type { SavedPdf } from './pdfs';
 export const readingPositionSchema = z.object({
   pageNumber: z.number().int().min(1),
   isGuideVisible: z.boolean(),
-  /**
-   * The distance of the row guide's center from the top of the viewer, in viewer widths. Pages are
-   * scaled to that width, so the value marks the same line on any screen.
-   */
+  /** The center of the row guide, from 0 at the top of the page's frame to 1 at its bottom. */
   guideOffset: z.number().min(0),
   updatedAt: z.number(),
 });
@@ -24,6 +21,13 @@ export const INITIAL_POSITION: ReadingPosition = {
   guideOffset: 0.3,
   updatedAt: 0,
 };
+
+/** About one line of text or one chart row, as a change of `guideOffset`. */
+export const GUIDE_STEP = 1 / 60;
+
+export function stepGuideOffset(guideOffset: number, direction: -1 | 1): number {
+  return Math.min(Math.max(guideOffset + direction * GUIDE_STEP, 0), 1);
+}
 
 export function getPositionKey(fileId: string, projectId: number | undefined): string {
   return projectId === undefined ? fileId : `${projectId}/${fileId}`;

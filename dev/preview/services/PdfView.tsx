@@ -16,7 +16,7 @@ import type { PdfViewProps } from '@/services/pdfView';
 const CANVAS_WIDTH = 1200;
 const ZOOMED_WIDTH = '200%';
 
-async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
+async function renderPages(uri: string, fit: PdfViewProps['fit']): Promise<HTMLCanvasElement[]> {
   const data = await (await fetch(uri)).arrayBuffer();
   const pdf = await getDocument({ data, useSystemFonts: true }).promise;
   const canvases: HTMLCanvasElement[] = [];
@@ -29,6 +29,7 @@ async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
     Object.assign(canvas, { width: viewport.width, height: viewport.height });
     Object.assign(canvas, { role: 'img', ariaLabel: `PDF page ${pageNumber}` });
     canvas.style.cssText = 'display: block; width: 100%; margin-bottom: 10px';
+    if (fit === 'page') canvas.style.cssText += '; height: 100cqh; object-fit: contain';
     await page.render({ canvas, viewport }).promise;
     canvases.push(canvas);
   }
@@ -37,7 +38,7 @@ async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
 }
 
 /** A double click zooms, as a double tap does on the phone. */
-export function PdfView({ uri, ref, ...props }: PdfViewProps): ReactElement {
+export function PdfView({ uri, fit, ref, ...props }: PdfViewProps): ReactElement {
   const scrollerRef = useRef<HTMLDivElement>(null);
   const pagesRef = useRef<HTMLDivElement>(null);
   const pageNumberRef = useRef(props.initialPageNumber);
@@ -69,14 +70,14 @@ export function PdfView({ uri, ref, ...props }: PdfViewProps): ReactElement {
 
   useEffect(() => {
     let isCurrent = true;
-    renderPages(uri).then(
+    renderPages(uri, fit).then(
       (canvases) => isCurrent && showPages(canvases),
       (error: Error) => isCurrent && reportError(error),
     );
     return () => {
       isCurrent = false;
     };
-  }, [uri]);
+  }, [uri, fit]);
 
   useImperativeHandle(ref, () => ({ goToPage }));
 
@@ -86,9 +87,14 @@ export function PdfView({ uri, ref, ...props }: PdfViewProps): ReactElement {
       role="document"
       aria-label="PDF"
       tabIndex={0}
-      style={{ flex: '1 1 0', minHeight: 0, overflow: 'auto', position: 'relative' }}
+      style={{
+        flex: '1 1 0',
+        minHeight: 0,
+        overflow: 'auto',
+        position: 'relative',
+        containerType: 'size',
+      }}
       onScroll={(event) => reportVisiblePage(event.currentTarget)}
-      onClick={() => props.onPress?.()}
       onDoubleClick={() => setIsZoomed(!isZoomed)}
     >
       <div ref={pagesRef} style={{ width: isZoomed ? ZOOMED_WIDTH : '100%' }} />

@@ -3,7 +3,7 @@ import HardDriveIcon from 'lucide-react-native/icons/hard-drive';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ApiError, getErrorMessage, hasErrorCode, isConnectionError } from '@/api/errors';
+import { getErrorMessage, hasErrorCode, isConnectionError } from '@/api/errors';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
@@ -20,7 +20,7 @@ function getFailureMessage(failure: DownloadFailure): string {
   if (failure === 'interrupted') {
     return 'It stopped before the end, so nothing was saved. Check your connection and try again.';
   }
-  return getErrorMessage(failure === 'notPdf' ? new ApiError('invalid_pdf') : failure);
+  return getErrorMessage(failure);
 }
 
 export function DownloadFailureState({

@@ -8,9 +8,8 @@ import type { Schemas } from '@/api/client';
 import { ApiError, getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { getListingWebUrl } from '@/domain/pdfs';
 import { useOpenInBrowser } from '@/hooks/links/useOpenInBrowser';
-
-const WEB_URL_PATTERN = /^https?:\/\//i;
 
 interface PdfAccessStateProps {
   listing: Schemas['PdfListing'];
@@ -20,18 +19,19 @@ interface PdfAccessStateProps {
 
 /** Explains a listing that has no file to download. */
 export function PdfAccessState({
-  listing: { access, webUrl },
+  listing,
   isChecking,
   onCheckAgain,
 }: PdfAccessStateProps): ReactElement {
   const openInBrowser = useOpenInBrowser();
+  const webUrl = getListingWebUrl(listing);
 
-  if (webUrl === null || !WEB_URL_PATTERN.test(webUrl)) {
+  if (webUrl === null) {
     return <EmptyState icon={FileXIcon} title="No PDF" message="Ravelry has no PDF of this one." />;
   }
   const openWebPage = (): void => openInBrowser(webUrl);
 
-  if (access === 'purchase') {
+  if (listing.access === 'purchase') {
     return (
       <EmptyState
         icon={ShoppingBagIcon}

@@ -20,10 +20,8 @@ import { PdfChoiceList } from './PdfChoiceList';
 
 interface PdfFilesViewProps {
   origin: PdfOrigin;
-  opensOnlyFile: boolean;
+  opensAutomatically: boolean;
   onOpen: (fileId: string) => void;
-  /** Defaults to leaving the screen. */
-  onBack?: () => void;
 }
 
 function PdfFilesStatus({ pdfFiles }: { pdfFiles: PdfFiles }): ReactElement {
@@ -57,11 +55,10 @@ function PdfFilesStatus({ pdfFiles }: { pdfFiles: PdfFiles }): ReactElement {
 /** The screen that precedes the viewer: choosing, downloading or attaching a file. */
 export function PdfFilesView({
   origin,
-  opensOnlyFile,
+  opensAutomatically,
   onOpen,
-  onBack,
 }: PdfFilesViewProps): ReactElement {
-  const pdfFiles = usePdfFiles(origin, opensOnlyFile, onOpen);
+  const pdfFiles = usePdfFiles(origin, opensAutomatically, onOpen);
   const { query, choices, downloadState, cancelDownload } = pdfFiles;
   const { projectId } = origin;
   const canChooseAnother = downloadState.status === 'failed' && choices.length > 1;
@@ -69,13 +66,7 @@ export function PdfFilesView({
 
   return (
     <Screen
-      header={
-        <StackHeader
-          title={query.data?.title ?? 'PDF'}
-          onBack={onBack}
-          banner={<ConnectionBanner />}
-        />
-      }
+      header={<StackHeader title={query.data?.title ?? 'PDF'} banner={<ConnectionBanner />} />}
       footer={
         (canAttach || canChooseAnother) && (
           <BottomActionBar>

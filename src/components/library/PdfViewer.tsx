@@ -1,19 +1,17 @@
 import FilesIcon from 'lucide-react-native/icons/files';
 import ShareIcon from 'lucide-react-native/icons/share';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { StackHeader } from '@/components/common/StackHeader';
 import { CounterBar } from '@/components/counters/CounterBar';
-import { formatFileName, type SavedPdf } from '@/domain/pdfs';
+import { getFileLabel, type SavedPdf } from '@/domain/pdfs';
 import { usePdfViewer } from '@/hooks/library/usePdfViewer';
-import { useOpenLink } from '@/hooks/links/useOpenLink';
-import { useServices } from '@/services';
-import type { PdfViewHandle } from '@/services/pdfView';
 
-import { PdfTools, TOOLBAR_HEIGHT } from './PdfTools';
+import { PdfDocument } from './PdfDocument';
+import { TOOLBAR_HEIGHT } from './PdfToolbar';
 import { UnreadablePdfState } from './UnreadablePdfState';
 
 interface PdfViewerProps {
@@ -25,17 +23,8 @@ interface PdfViewerProps {
 
 /** A whole screen. Give it a `key` per file, since the document is read once. */
 export function PdfViewer({ pdf, projectId, onShowFiles }: PdfViewerProps): ReactElement {
-  const { PdfView, files } = useServices();
   const viewer = usePdfViewer(pdf, projectId);
-  const viewRef = useRef<PdfViewHandle>(null);
-  const openLink = useOpenLink();
   const { bottom } = useSafeAreaInsets();
-  const fileLabel = formatFileName(pdf.fileName);
-
-  function goToPage(pageNumber: number): void {
-    viewer.updatePosition({ pageNumber });
-    viewRef.current?.goToPage(pageNumber);
-  }
 
   return (
     <Screen
@@ -43,7 +32,7 @@ export function PdfViewer({ pdf, projectId, onShowFiles }: PdfViewerProps): Reac
       header={
         <StackHeader
           title={pdf.title}
-          subtitle={fileLabel === pdf.title ? undefined : fileLabel}
+          subtitle={getFileLabel(pdf) || undefined}
           actions={
             <>
               {onShowFiles && (
@@ -63,26 +52,11 @@ export function PdfViewer({ pdf, projectId, onShowFiles }: PdfViewerProps): Reac
       {viewer.hasFailed ? (
         <UnreadablePdfState pdf={pdf} />
       ) : (
-        <>
-          <PdfView
-            ref={viewRef}
-            uri={files.getUri(pdf.path)}
-            initialPageNumber={viewer.position.pageNumber}
-            onLoad={viewer.handleLoad}
-            onPageChange={viewer.handlePageChange}
-            onError={viewer.handleError}
-            onLinkPress={openLink}
-          />
-          {viewer.pageCount !== null && (
-            <PdfTools
-              position={viewer.position}
-              pageCount={viewer.pageCount}
-              bottomInset={projectId === undefined ? bottom : 0}
-              onChange={viewer.updatePosition}
-              onGoToPage={goToPage}
-            />
-          )}
-        </>
+        <PdfDocument
+          path={pdf.path}
+          viewer={viewer}
+          bottomInset={projectId === undefined ? bottom : 0}
+        />
       )}
     </Screen>
   );

@@ -8,7 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Photo } from '@/components/common/Photo';
-import { formatFileName, formatFileSize, type SavedPdf } from '@/domain/pdfs';
+import { formatFileName, formatFileSize, getFileLabel, type SavedPdf } from '@/domain/pdfs';
 import type { RootNavigation } from '@/navigation/types';
 
 interface SavedPdfRowProps {
@@ -21,13 +21,12 @@ export const SavedPdfRow = memo(function SavedPdfRow({
   onDelete,
 }: SavedPdfRowProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const fileLabel = formatFileName(pdf.fileName);
-  const detail = pdf.projectId === null ? fileLabel : 'Attached to a project';
+  const detail = pdf.projectId === null ? getFileLabel(pdf) : 'Attached to a project';
   const size = formatFileSize(pdf.sizeBytes);
   return (
     <View className="justify-center">
       <Card
-        aria-label={`${pdf.title}, ${detail}, ${size}`}
+        aria-label={[pdf.title, detail, size].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('PdfViewer', { fileId: pdf.id })}
         className="flex-row items-center gap-3.5 p-2 pr-14"
       >
@@ -36,16 +35,18 @@ export const SavedPdfRow = memo(function SavedPdfRow({
           <AppText variant="bodyStrong" numberOfLines={2}>
             {pdf.title}
           </AppText>
-          <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {detail}
-          </AppText>
+          {detail !== '' && (
+            <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle">
+              {detail}
+            </AppText>
+          )}
           <AppText variant="label">{size}</AppText>
         </View>
       </Card>
       <IconButton
         icon={TrashIcon}
         iconSize={20}
-        label={`Delete ${fileLabel}`}
+        label={`Delete ${formatFileName(pdf.fileName)}`}
         onPress={() => onDelete(pdf)}
         className="absolute right-1.5"
       />

@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 import { useAccountScope } from '@/api/accountScope';
 import type { Schemas } from '@/api/client';
 import { ApiError, toApiError } from '@/api/errors';
-import { getPdfUrl } from '@/api/library';
+import { reportApiError } from '@/api/reportApiError';
+import { getPdfEndpoint } from '@/api/library';
 import { getPatternQueryKey, getPatternQueryOptions } from '@/api/patterns';
 import type { PdfOrigin } from '@/domain/pdfs';
 import { useServices } from '@/services';
@@ -21,8 +22,8 @@ interface DownloadRequest {
   controller: AbortController;
 }
 
-/** An error of the server or the connection, or a fault of the received file or the disk. */
-export type DownloadFailure = Error | 'interrupted' | 'notPdf' | 'storageFull';
+/** An error of the server or the connection, a transfer that stopped early, or a full disk. */
+export type DownloadFailure = Error | 'interrupted' | 'storageFull';
 
 export type DownloadState =
   | { status: 'idle' }
@@ -36,14 +37,11 @@ export interface PdfDownload {
   cancel: () => void;
 }
 
-type SettledResult = Exclude<DownloadResult, { outcome: 'httpError' }>;
-
-function getFailure(result: SettledResult | undefined): DownloadFailure | null {
+function getFailure(result: DownloadResult | undefined): DownloadFailure | null {
   switch (result?.outcome) {
     case 'networkError':
     case 'truncated':
       return 'interrupted';
-    case 'notPdf':
     case 'storageFull':
       return result.outcome;
     default:
@@ -53,7 +51,7 @@ function getFailure(result: SettledResult | undefined): DownloadFailure | null {
 
 /** Downloads one file at a time. Leaving the screen cancels the download. */
 export function usePdfDownload(origin: PdfOrigin, onOpen: (fileId: string) => void): PdfDownload {
-  const { apiUrl, files, keepAwake, transfers } = useServices();
+  const { apiUrl, crashReporter, files, keepAwake, transfers } = useServices();
   const { account, api, credentials, queryClient } = useAccountScope();
   const [progress, setProgress] = useState<TransferProgress | null>(null);
 
@@ -76,11 +74,11 @@ export function usePdfDownload(origin: PdfOrigin, onOpen: (fileId: string) => vo
     void queryClient.prefetchQuery(getPatternQueryOptions(api, patternId));
   }
 
-  async function download({ listing, file, controller }: DownloadRequest): Promise<SettledResult> {
+  async function download({ listing, file, controller }: DownloadRequest): Promise<DownloadResult> {
     if (!onlineManager.isOnline()) throw new ApiError('network_error');
     const result = await credentials.authorize((headers) =>
       transfers.downloadPdf({
-        url: getPdfUrl(apiUrl, origin, file.id),
+        url: getPdfEndpoint(apiUrl, origin, file.id).url,
         headers,
         path: getPdfPath(account.userId, file.id),
         signal: controller.signal,
@@ -88,12 +86,17 @@ export function usePdfDownload(origin: PdfOrigin, onOpen: (fileId: string) => vo
       }),
     );
     if (result.outcome === 'httpError') throw toApiError(result);
+    if (result.outcome === 'notPdf') throw new ApiError('invalid_pdf', 200);
     if (result.outcome === 'saved') recordFile(listing, file, result.sizeBytes);
     return result;
   }
 
   const { mutate, reset, variables, isPending, data, error } = useMutation({
     mutationFn: download,
+    onError: (downloadError, { file }) => {
+      const { route } = getPdfEndpoint(apiUrl, origin, file.id);
+      reportApiError(crashReporter, { method: 'GET', route }, downloadError);
+    },
   });
 
   const controller = variables?.controller;

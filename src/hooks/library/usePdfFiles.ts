@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Schemas } from '@/api/client';
 import { usePdfListing } from '@/api/library';
-import { belongsToOrigin, type PdfOrigin } from '@/domain/pdfs';
+import { belongsToOrigin, getListingWebUrl, type PdfOrigin } from '@/domain/pdfs';
+import { useOpenInBrowser } from '@/hooks/links/useOpenInBrowser';
 
 import { usePdfDownload, type DownloadState } from './usePdfDownload';
 import { useSavedPdfs } from './useSavedPdfs';
@@ -25,15 +26,16 @@ export interface PdfFiles {
   cancelDownload: () => void;
 }
 
-/** If `opensOnlyFile` is set and there is nothing to choose, the file opens without a tap. */
+/** If `opensAutomatically` is set, an only file or an external website opens without a tap. */
 export function usePdfFiles(
   origin: PdfOrigin,
-  opensOnlyFile: boolean,
+  opensAutomatically: boolean,
   onOpen: (fileId: string) => void,
 ): PdfFiles {
   const query = usePdfListing(origin);
   const savedPdfs = useSavedPdfs();
   const { state, openFile, cancel } = usePdfDownload(origin, onOpen);
+  const openInBrowser = useOpenInBrowser();
   const listing = query.data;
 
   const listedChoices: PdfChoice[] =
@@ -58,16 +60,18 @@ export function usePdfFiles(
     }));
   const choices = [...listedChoices, ...savedChoices];
 
-  const hasOpenedOnlyFile = useRef(false);
-  const openOnlyFile = useEffectEvent(() => {
-    if (hasOpenedOnlyFile.current) return;
-    hasOpenedOnlyFile.current = true;
-    choices[0]?.open();
+  const externalUrl = listing?.access === 'external' ? getListingWebUrl(listing) : null;
+  const hasOpened = useRef(false);
+  const openOnlyTarget = useEffectEvent(() => {
+    if (hasOpened.current) return;
+    hasOpened.current = true;
+    if (choices[0]) choices[0].open();
+    else if (externalUrl !== null) openInBrowser(externalUrl);
   });
-  const isAutomatic = opensOnlyFile && choices.length === 1;
+  const hasOnlyTarget = choices.length === 1 || (choices.length === 0 && externalUrl !== null);
   useEffect(() => {
-    if (isAutomatic) openOnlyFile();
-  }, [isAutomatic]);
+    if (opensAutomatically && hasOnlyTarget) openOnlyTarget();
+  }, [opensAutomatically, hasOnlyTarget]);
 
   function retryDownload(): void {
     if (listing && state.status === 'failed') openFile(listing, state.file);

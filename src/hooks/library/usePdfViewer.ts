@@ -37,7 +37,8 @@ export function usePdfViewer(pdf: SavedPdf, projectId: number | undefined): PdfV
 
   function handlePageChange(pageNumber: number): void {
     // A view that is still loading can report page 1, which must not replace the saved page.
-    if (pageCount !== null) updateReadingPosition(key, { pageNumber });
+    // Under the guide the view does not scroll, and only the toolbar turns pages.
+    if (pageCount !== null && !position.isGuideVisible) updateReadingPosition(key, { pageNumber });
   }
 
   function share(): void {

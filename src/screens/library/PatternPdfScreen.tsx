@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { PdfFilesView } from '@/components/library/PdfFilesView';
@@ -19,6 +20,9 @@ export function PatternPdfScreen({ route }: RootScreenProps<'PatternPdf'>): Reac
   const [isListRequested, setIsListRequested] = useState(false);
   const openPdf = pdfs.find(({ id }) => id === fileId);
 
+  // The header's button, Android's back button and the iOS swipe all return to the document.
+  usePreventRemove(isListRequested && openPdf !== undefined, () => setIsListRequested(false));
+
   function openFile(id: string): void {
     setFileId(id);
     setIsListRequested(false);
@@ -26,12 +30,7 @@ export function PatternPdfScreen({ route }: RootScreenProps<'PatternPdf'>): Reac
 
   if (!openPdf || isListRequested) {
     return (
-      <PdfFilesView
-        origin={origin}
-        opensOnlyFile={fileId === undefined}
-        onOpen={openFile}
-        onBack={openPdf && (() => openFile(openPdf.id))}
-      />
+      <PdfFilesView origin={origin} opensAutomatically={fileId === undefined} onOpen={openFile} />
     );
   }
   return (

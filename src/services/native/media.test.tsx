@@ -126,30 +126,50 @@ describe('camera', () => {
 describe('PDF view', () => {
   const uri = 'file:///documents/pdfs/12.pdf';
 
+  const getNativeView = () => screen.UNSAFE_getByType('Pdf');
+
+  function resizeView(width, height) {
+    fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width, height } } });
+  }
+
+  function renderView(props = {}) {
+    render(<PdfView uri={uri} initialPageNumber={3} onPageChange={jest.fn()} {...props} />);
+    resizeView(400, 700);
+  }
+
   test('reports the page count', () => {
     const onLoad = jest.fn();
-    render(<PdfView uri={uri} initialPageNumber={1} onLoad={onLoad} />);
+    renderView({ onLoad });
 
-    fireEvent(screen.root, 'loadComplete', 12, '/documents/pdfs/12.pdf');
+    fireEvent(getNativeView(), 'loadComplete', 12, '/documents/pdfs/12.pdf');
 
     expect(onLoad).toHaveBeenCalledWith(12);
   });
 
   test('keeps its native page prop when the parent saves a new page', () => {
-    render(<PdfView uri={uri} initialPageNumber={3} />);
+    renderView();
 
     screen.rerender(<PdfView uri={uri} initialPageNumber={4} />);
 
-    expect(screen.root.props.page).toBe(3);
+    expect(getNativeView().props.page).toBe(3);
   });
 
   test('jumps to a page', () => {
     const ref = createRef();
-    render(<PdfView ref={ref} uri={uri} initialPageNumber={3} />);
+    renderView({ ref });
 
     act(() => ref.current.goToPage(9));
 
-    expect(screen.root.props.page).toBe(9);
+    expect(getNativeView().props.page).toBe(9);
+  });
+
+  test('stays on the visible page after a rotation', () => {
+    renderView();
+    fireEvent(getNativeView(), 'pageChanged', 8);
+
+    resizeView(700, 400);
+
+    expect(getNativeView().props).toMatchObject({ page: 8, style: { width: 700, height: 400 } });
   });
 });
 
