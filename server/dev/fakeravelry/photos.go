@@ -39,6 +39,8 @@ var resizedSeedImages sync.Map
 func (s *Server) registerImageRoutes() {
 	// Ravelry serves images from other hosts, so API faults and call counts do not apply.
 	s.router.Get("/{shard}/uploads/{owner}/{uploadID}/{filename}", s.serveImage)
+	// A post embeds an image by its site-relative path.
+	s.router.Get("/uploads/{owner}/{uploadID}/{filename}", s.serveImage)
 	s.handleAPI("GET /photos/{id}/sizes.json", s.listPhotoSizes)
 }
 
