@@ -1,4 +1,4 @@
-import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 
 import type { Schemas } from '@/api/client';
@@ -6,10 +6,11 @@ import { type PatternSearch, usePatternSearch, usePrefetchPattern } from '@/api/
 import { useRefreshStash } from '@/api/stash';
 import { AppText } from '@/components/common/AppText';
 import { DataList } from '@/components/data/DataList';
-import { DETAIL_PREFETCH_VIEW_TIME_MS, NEXT_PAGE_DISTANCE_IN_SCREENS } from '@/constants/prefetch';
+import { NEXT_PAGE_DISTANCE_IN_SCREENS } from '@/constants/prefetch';
 import { joinFacts } from '@/domain/patternText';
 import { getYardageLimit, type YardageLimits } from '@/domain/stashFit';
 import { formatCount } from '@/domain/text';
+import { useViewablePrefetch } from '@/hooks/common/useViewablePrefetch';
 import { useOpenPattern } from '@/hooks/patterns/useOpenPattern';
 import { useStashLimits } from '@/hooks/patterns/useStashLimits';
 import { useContentWidth, useHasLargeText } from '@/styles/layout';
@@ -19,10 +20,6 @@ import { PatternItem } from './PatternItem';
 type PatternSummary = Schemas['PatternSummary'];
 
 const MIN_GRID_COLUMN_WIDTH = 180;
-const VIEWABILITY_CONFIG = {
-  minimumViewTime: DETAIL_PREFETCH_VIEW_TIME_MS,
-  itemVisiblePercentThreshold: 25,
-};
 
 interface PatternResultsProps {
   search: PatternSearch;
@@ -91,12 +88,8 @@ export function PatternResults({
     [limits, layout, hasFavoriteButtons, onPress, prefetchPattern],
   );
 
-  const prefetchViewablePatterns = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<PatternSummary>[] }) => {
-      // FlashList reports by index after a delay, so an item can be gone from a replaced list.
-      viewableItems.forEach(({ item }) => item && prefetchPattern(item.id));
-    },
-    [prefetchPattern],
+  const prefetchProps = useViewablePrefetch(
+    useCallback(({ id }: PatternSummary) => prefetchPattern(id), [prefetchPattern]),
   );
 
   const total = pages?.[0]?.total;
@@ -127,8 +120,7 @@ export function PatternResults({
       }
       onRefresh={() => Promise.all([query.refetch(), refreshStash()])}
       onEndReachedThreshold={NEXT_PAGE_DISTANCE_IN_SCREENS}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={prefetchViewablePatterns}
+      {...prefetchProps}
     />
   );
 }

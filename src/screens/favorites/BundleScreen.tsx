@@ -18,6 +18,7 @@ import { renderFavoriteRow } from '@/components/favorites/FavoriteRow';
 import { getFavoriteKey } from '@/domain/favorites/model';
 import { formatCount } from '@/domain/text';
 import { useCollection } from '@/hooks/favorites/useCollection';
+import { useFavoritePrefetch } from '@/hooks/favorites/useFavoritePrefetch';
 import type { RootScreenProps } from '@/navigation/types';
 import { deleteBundle } from '@/storage/favoritesStore';
 
@@ -29,6 +30,7 @@ const MENU_OPTIONS = [
 export function BundleScreen({ route, navigation }: RootScreenProps<'Bundle'>): ReactElement {
   const { bundleId } = route.params;
   const { favorites, bundles } = useCollection();
+  const prefetchProps = useFavoritePrefetch();
   const [modal, setModal] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const bundle = bundles.find(({ id }) => id === bundleId);
   const name = bundle?.name ?? 'Bundle';
@@ -66,6 +68,7 @@ export function BundleScreen({ route, navigation }: RootScreenProps<'Bundle'>): 
         items={members}
         getKey={getFavoriteKey}
         renderItem={renderFavoriteRow}
+        {...prefetchProps}
         emptyState={
           <EmptyState
             icon={FolderHeartIcon}
