@@ -32,7 +32,7 @@ export function OfflineBanner({
         variant="label"
         color="warning"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        className="shrink font-regular"
+        className="shrink text-center font-regular"
       >
         {message}
       </AppText>

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
@@ -8,7 +9,9 @@ import {
 import {
   useCallback,
   useContext,
+  useImperativeHandle,
   useMemo,
+  useRef,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -65,6 +68,8 @@ export function DataList<Item>({
   footer,
   bottomClearance = 0,
   onRefresh = query?.refetch,
+  onLoad,
+  ref,
   ...listProps
 }: DataListProps<Item>): ReactElement {
   const rows = useMemo(() => removeDuplicates(items ?? [], getKey), [items, getKey]);
@@ -80,6 +85,21 @@ export function DataList<Item>({
     ),
     [renderItem],
   );
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(
+    ref,
+    () => listRef.current,
+  );
+
+  useScrollToTop(listRef);
+
+  const handleLoad: typeof onLoad = (loadInfo) => {
+    // On its first interaction, FlashList 2.0 measures the previously visible indices, and throws if
+    // the data has just shrunk. Recording that interaction now keeps a later scroll from doing it.
+    listRef.current?.recordInteraction();
+    onLoad?.(loadInfo);
+  };
 
   const status = query ? getLoadStatus(query) : 'ready';
   // Placeholder rows remain while their replacement loads, but not once it has failed.
@@ -109,6 +129,8 @@ export function DataList<Item>({
     <FlashList
       key={numColumns}
       testID="data-list"
+      ref={listRef}
+      onLoad={handleLoad}
       data={rows}
       numColumns={numColumns}
       keyExtractor={(item) => String(getKey(item))}

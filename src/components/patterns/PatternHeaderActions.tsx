@@ -25,6 +25,7 @@ export function PatternHeaderActions({
         kind="pattern"
         remoteId={pattern.id}
         title={pattern.name}
+        creatorName={pattern.designerName}
         thumbUrl={pattern.thumbUrl}
         variant={variant}
       />

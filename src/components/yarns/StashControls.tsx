@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getLoadStatus } from '@/api/queryState';
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
 import { SearchField } from '@/components/common/SearchField';
@@ -13,7 +14,7 @@ export function StashControls({
   weightFilter,
   selectWeightFilter,
 }: StashListState): ReactElement | null {
-  if (query.data?.items.length === 0) return null;
+  if (!query.data?.items.length && getLoadStatus(query) !== 'loading') return null;
   return (
     <>
       <SearchField label="Search my stash" {...fieldProps} />

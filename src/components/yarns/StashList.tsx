@@ -88,9 +88,6 @@ export function StashList({ query, items, viewKey, clearFilters }: StashListStat
       header={items.length > 0 && <StashSummary items={items} query={query} />}
       onRefresh={refreshStash}
       onViewableItemsChanged={trackViewableRows}
-      // On its first interaction, FlashList 2.0 measures the previously visible indices, and throws
-      // if a filter has just removed them. Recording it now keeps a later scroll from doing so.
-      onLoad={() => listRef.current?.recordInteraction()}
     />
   );
 }

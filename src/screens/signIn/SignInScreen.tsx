@@ -18,6 +18,8 @@ import { useContentWidth } from '@/styles/layout';
 const TEXT_HEIGHT = 430;
 const NOTICE_HEIGHT = 80;
 const MAX_MOSAIC_ROW_COUNT = 3;
+/** Breaks the tagline after "projects," at the default text size. */
+const TAGLINE_WIDTH = 264;
 
 function useMosaicRowCount(hasNotice: boolean): number {
   const { height, fontScale } = useWindowDimensions();
@@ -32,6 +34,7 @@ export function SignInScreen(): ReactElement {
   const { isPending, notice, startSignIn } = useSignIn();
   const mosaicRowCount = useMosaicRowCount(notice !== null);
   const { top } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   useExitOnBack();
 
   return (
@@ -42,8 +45,12 @@ export function SignInScreen(): ReactElement {
           <AppText role="heading" variant="display">
             Woolwren
           </AppText>
-          <AppText color="text-muted" className="text-center">
-            Your patterns, stash and projects,{'\n'}right beside your needles.
+          <AppText
+            color="text-muted"
+            className="text-center"
+            style={{ maxWidth: TAGLINE_WIDTH * fontScale }}
+          >
+            Your patterns, stash and projects, right beside your needles.
           </AppText>
         </View>
         {notice && <Notice {...notice} />}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { DetailHeading } from '@/components/common/DetailHeading';
 import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
@@ -25,6 +25,8 @@ export function StashDetailScreen({
   const detail = detailQuery.data;
   const { photos, openPhoto } = useDetailPhotos(itemQuery.data, detail?.photos);
   const refreshControl = usePullToRefresh(detailQuery.refetch);
+  // The first frame has only the photo, heading and facts; the rest renders in the background.
+  const isPastFirstFrame = useDeferredValue(true, false);
 
   return (
     <DataDetail query={itemQuery} screenTitle="Stash">
@@ -44,9 +46,17 @@ export function StashDetailScreen({
             description={joinFacts([item.colorway, item.companyName && `by ${item.companyName}`])}
           />
           <StashQuantityCard item={item} />
-          <SectionTitle title="What to make" />
-          {isCheckingAllocation ? <IdeasPreviewSkeleton /> : <IdeasPreview supply={item} />}
-          {detail ? <StashAboutSection detail={detail} /> : <RecordFallback query={detailQuery} />}
+          {isPastFirstFrame && (
+            <>
+              <SectionTitle title="What to make" />
+              {isCheckingAllocation ? <IdeasPreviewSkeleton /> : <IdeasPreview supply={item} />}
+              {detail ? (
+                <StashAboutSection detail={detail} />
+              ) : (
+                <RecordFallback query={detailQuery} />
+              )}
+            </>
+          )}
         </PhotoDetailLayout>
       )}
     </DataDetail>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { replaceQueryData } from '@/api/replaceQueryData';
 import { useYarn } from '@/api/yarns';
@@ -28,6 +28,8 @@ export function YarnDetailScreen({
   const { photos, openPhoto } = useDetailPhotos(summary, detail?.photos);
   const refreshControl = usePullToRefresh(query.refetch);
   const [skeinCount, setSkeinCount] = useState(MIN_SKEIN_COUNT);
+  // The first frame has only the photo, heading and facts; the rest renders in the background.
+  const isPastFirstFrame = useDeferredValue(true, false);
 
   return (
     <DataDetail query={replaceQueryData(query, summary)} screenTitle="Yarn">
@@ -43,6 +45,7 @@ export function YarnDetailScreen({
                 kind="yarn"
                 remoteId={yarnId}
                 title={yarn.name}
+                creatorName={yarn.companyName}
                 thumbUrl={yarn.thumbUrl}
                 variant={variant}
               />
@@ -57,8 +60,12 @@ export function YarnDetailScreen({
           refreshControl={refreshControl}
         >
           <YarnOverview yarn={yarn} detail={detail} />
-          <YarnIdeasSection yarn={yarn} skeinCount={skeinCount} onChange={setSkeinCount} />
-          {detail ? <YarnAboutSection detail={detail} /> : <RecordFallback query={query} />}
+          {isPastFirstFrame && (
+            <>
+              <YarnIdeasSection yarn={yarn} skeinCount={skeinCount} onChange={setSkeinCount} />
+              {detail ? <YarnAboutSection detail={detail} /> : <RecordFallback query={query} />}
+            </>
+          )}
         </PhotoDetailLayout>
       )}
     </DataDetail>
