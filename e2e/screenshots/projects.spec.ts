@@ -10,6 +10,7 @@ import { expect, test } from '../support/screenshotFixtures';
 
 const LIST_ROUTE = 'GET /projects/{username}/list.json';
 const GALLERY_ROUTE = 'GET /patterns/{id}/projects.json';
+const GALLERY_URL = '**/patterns/*/projects?*';
 const PROJECT_ROUTE = 'GET /projects/{username}/{id}.json';
 
 test('project list and detail', async ({ page, signIn, setOffline, captureScreen }) => {
@@ -176,7 +177,7 @@ test('detail while loading and failed', async ({ page, ravelry, signIn, captureS
   await captureScreen('projects-detail-error');
 });
 
-test('gallery without photos', async ({ page, ravelry, signIn, setOffline, captureScreen }) => {
+test('gallery while loading and failed', async ({ page, ravelry, signIn, captureScreen }) => {
   await signIn('wren');
   await openProject(page, 'Winter socks');
   await ravelry.injectFault({ route: GALLERY_ROUTE, status: 503 });
@@ -185,12 +186,19 @@ test('gallery without photos', async ({ page, ravelry, signIn, setOffline, captu
   await captureScreen('projects-gallery-loading');
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('projects-gallery-error');
+});
+
+test('gallery offline and empty', async ({ page, signIn, setOffline, captureScreen }) => {
+  await signIn('wren');
+  await openProject(page, 'Winter socks');
+  await page.route(GALLERY_URL, (route) => route.abort());
+  await getButton(page, 'Pattern, Harbor Socks').click();
+  await getButton(page, 'Projects').click();
   await setOffline(true);
-  await getButton(page, 'Retry').first().click();
   await expect(page.getByText(/isn’t saved on your phone/)).toBeVisible();
   await captureScreen('projects-gallery-offline');
 
-  await page.route('**/patterns/*/projects?*', (route) =>
+  await page.route(GALLERY_URL, (route) =>
     route.fulfill({
       json: { projects: [], totalCount: 0 },
       headers: { 'Access-Control-Allow-Origin': '*' },

@@ -6,7 +6,6 @@ import { createTextMatcher } from './textSearch';
 export type ProjectSummary = Schemas['ProjectSummary'];
 export type Project = Schemas['Project'];
 export type ProjectStatus = Schemas['ProjectStatus'];
-export type ProjectCraft = Schemas['Craft'];
 
 /** In the order of the default sort. */
 export const PROJECT_STATUSES = ['in_progress', 'hibernating', 'finished', 'frogged'] as const;

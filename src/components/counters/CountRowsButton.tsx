@@ -25,7 +25,8 @@ export function CountRowsButton({
       label={row === null ? 'Count rows' : `Count rows · ${row}`}
       icon={TallyIcon}
       onPress={() => navigation.navigate('Counter', { projectId, projectName, patternId })}
-      className="grow"
+      // Takes the free width of a shared row, and lets a button that wraps fill its own.
+      className="grow-[100]"
     />
   );
 }

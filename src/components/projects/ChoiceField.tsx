@@ -21,7 +21,7 @@ export function ChoiceField<Value extends string>({
   value,
   onChange,
 }: ChoiceFieldProps<Value>): ReactElement {
-  const chipClassName = options.length > MAX_SINGLE_ROW_COUNT ? 'min-w-[45%] grow' : 'grow';
+  const hasTwoColumns = options.length > MAX_SINGLE_ROW_COUNT;
   return (
     <View role="radiogroup" aria-label={label} className="gap-0.5">
       <AppText variant="label" className="px-1">
@@ -29,7 +29,7 @@ export function ChoiceField<Value extends string>({
       </AppText>
       <ChipRow isWrapping>
         {options.map((option) => (
-          <View key={option.value} className={chipClassName}>
+          <View key={option.value} className={hasTwoColumns ? 'min-w-[48%] grow' : 'grow'}>
             <Chip
               role="radio"
               label={option.label}

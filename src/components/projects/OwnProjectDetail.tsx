@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import SquarePenIcon from 'lucide-react-native/icons/square-pen';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { BottomActionBar } from '@/components/common/BottomActionBar';
@@ -15,13 +16,15 @@ import { DataDetail } from '@/components/data/DataDetail';
 import { PdfButton } from '@/components/library/PdfButton';
 import { getProjectName, type Project, type ProjectSummary } from '@/domain/projects';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
+import { useContentWidth } from '@/styles/layout';
 
 import { ProjectFavoriteButton } from './ProjectFavoriteButton';
 import { ProjectPhotoGrid } from './ProjectPhotoGrid';
 import { ProjectSections } from './ProjectSections';
 
-/** The header truncates a longer name, so the page repeats it in full. */
-const MAX_HEADER_NAME_LENGTH = 20;
+/** The width of the header's three buttons and its margins, in points. */
+const HEADER_CONTROLS_WIDTH = 164;
+const TITLE_CHARACTER_WIDTH = 10;
 
 interface OwnProjectDetailProps {
   /** Enough for the title, the counter and the PDF, which work offline without the details. */
@@ -34,6 +37,10 @@ export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): Rea
   const refreshControl = usePullToRefresh(query.refetch);
   const { id: projectId, patternId } = summary;
   const name = getProjectName(summary);
+  const { fontScale } = useWindowDimensions();
+  const titleWidth = useContentWidth() - HEADER_CONTROLS_WIDTH;
+  // The page repeats a name that the header may truncate.
+  const isLongName = name.length * TITLE_CHARACTER_WIDTH * fontScale > titleWidth;
   const headerActions = query.data && (
     <>
       <ProjectFavoriteButton project={query.data} variant="plain" />
@@ -49,7 +56,7 @@ export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): Rea
       header={<StackHeader title={name} banner={<ConnectionBanner />} actions={headerActions} />}
       footer={
         <BottomActionBar>
-          <PdfButton patternId={patternId} projectId={projectId} />
+          <PdfButton patternId={patternId} projectId={projectId} className="grow" />
           <CountRowsButton projectId={projectId} projectName={name} patternId={patternId} />
         </BottomActionBar>
       }
@@ -58,7 +65,7 @@ export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): Rea
         {(project) => (
           <ScreenScrollView refreshControl={refreshControl}>
             <ProjectPhotoGrid project={project} />
-            {name.length > MAX_HEADER_NAME_LENGTH && (
+            {isLongName && (
               <AppText variant="heading" className="px-1">
                 {name}
               </AppText>

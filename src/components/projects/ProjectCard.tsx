@@ -15,7 +15,7 @@ import {
   type ProjectSummary,
 } from '@/domain/projects';
 import { useCurrentRow } from '@/hooks/counters/useCurrentRow';
-import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
+import { MAX_BAR_FONT_SCALE, useHasLargeText } from '@/styles/layout';
 
 export const ProjectCard = memo(function ProjectCard({
   project,
@@ -24,6 +24,7 @@ export const ProjectCard = memo(function ProjectCard({
 }): ReactElement {
   const navigation = useNavigation();
   const { username } = useAccount();
+  const hasLargeText = useHasLargeText();
   const name = getProjectName(project);
   const statusText = describeProjectStatus(project, useCurrentRow(project.id));
   const percent = getProgressPercent(project);
@@ -38,17 +39,19 @@ export const ProjectCard = memo(function ProjectCard({
       className="flex-row items-center gap-3.5 p-2 pr-4"
     >
       <Photo uri={project.thumbUrl} className="h-20 w-20" />
-      <View className="flex-1">
-        <AppText variant="caption">{statusText}</AppText>
-        <AppText variant="heading" numberOfLines={2}>
-          {name}
-        </AppText>
+      <View className={hasLargeText ? 'flex-1' : 'flex-1 flex-row items-center gap-3.5'}>
+        <View className={hasLargeText ? undefined : 'flex-1'}>
+          <AppText variant="caption">{statusText}</AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
+        </View>
+        {hasPercent && (
+          <AppText variant="figure" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {`${percent}%`}
+          </AppText>
+        )}
       </View>
-      {hasPercent && (
-        <AppText variant="figure" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {`${percent}%`}
-        </AppText>
-      )}
       {project.status === 'finished' && <Icon icon={PartyPopperIcon} size={26} color="accent" />}
     </Card>
   );

@@ -24,6 +24,8 @@ export function ProjectListView({ list }: { list: ProjectList }): ReactElement {
   const navigation = useNavigation();
   const pendingPhotoCount = usePendingPhotoCount();
   const openCastOn = (): void => navigation.navigate('CastOn');
+  // An empty state has its own action, which the floating button would cover on a small phone.
+  const isEmpty = list.query.data !== undefined && list.projects.length === 0;
 
   const emptyState = list.query.data?.length ? (
     <EmptyState
@@ -37,7 +39,7 @@ export function ProjectListView({ list }: { list: ProjectList }): ReactElement {
       icon={LayersIcon}
       title="Nothing on the needles yet"
       message="Cast on to keep your notes, photos and progress together."
-      action={{ label: 'Start a project', onPress: openCastOn }}
+      action={{ label: 'Cast on', onPress: openCastOn }}
     />
   );
   const pendingPhotosRow = pendingPhotoCount > 0 && (
@@ -63,7 +65,7 @@ export function ProjectListView({ list }: { list: ProjectList }): ReactElement {
         emptyState={emptyState}
         bottomClearance={FLOATING_BUTTON_CLEARANCE}
       />
-      <FloatingActionButton label="Cast on" onPress={openCastOn} />
+      {!isEmpty && <FloatingActionButton label="Cast on" onPress={openCastOn} />}
     </>
   );
 }

@@ -77,7 +77,7 @@ export function ProjectPhotoGrid({ project }: { project: Project }): ReactElemen
         <Touchable
           aria-label="Add photo"
           onPress={() => navigation.navigate('AddPhoto', { projectId: project.id })}
-          className="items-center justify-center gap-0.5 rounded-card bg-primary-soft"
+          className="items-center justify-center gap-0.5 rounded-card bg-primary-soft px-2"
           style={addTileStyle}
         >
           <Icon icon={CameraIcon} size={22} color="accent" />

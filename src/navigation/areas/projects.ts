@@ -39,8 +39,12 @@ export const projectsArea: AppArea = {
     ProjectDetail: { component: ProjectDetailScreen },
     ProjectGallery: { component: ProjectGalleryScreen },
     ProjectPhotos: { component: ProjectPhotosScreen },
-    // The iOS back swipe would compete with the crop handles.
-    AddPhoto: { component: AddPhotoScreen, options: { gestureEnabled: false } },
+    // The iOS back swipe would compete with the crop handles. In landscape the viewfinder would
+    // be a narrow strip; the camera still takes a landscape photo when the phone is turned.
+    AddPhoto: {
+      component: AddPhotoScreen,
+      options: { gestureEnabled: false, orientation: 'portrait_up' },
+    },
     PhotoUploads: { component: PhotoUploadsScreen },
   },
   SignedInEffects: ProjectSync,
