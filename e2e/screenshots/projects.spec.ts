@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { CAMERA_PERMISSION_KEY } from '../../dev/preview/controls';
 import {
   dragCropCorner,
@@ -12,6 +14,14 @@ const LIST_ROUTE = 'GET /projects/{username}/list.json';
 const GALLERY_ROUTE = 'GET /patterns/{id}/projects.json';
 const GALLERY_URL = '**/patterns/*/projects?*';
 const PROJECT_ROUTE = 'GET /projects/{username}/{id}.json';
+
+/** Delays the requests to `url` until the returned function is called. */
+async function delayRequests(page: Page, url: string): Promise<() => void> {
+  let resume;
+  const resumption = new Promise((resolve) => (resume = resolve));
+  await page.route(url, (route) => resumption.then(() => route.fallback()));
+  return resume;
+}
 
 test('project list and detail', async ({ page, signIn, setOffline, captureScreen }) => {
   await signIn('wren');
@@ -54,8 +64,10 @@ test('project list and detail', async ({ page, signIn, setOffline, captureScreen
 test('empty list and cast on', async ({ page, ravelry, signIn, restartApp, captureScreen }) => {
   await ravelry.injectFault({ route: LIST_ROUTE, status: 503 });
   await signIn('newbie');
+  const resumeRequests = await delayRequests(page, '**/projects');
   await openProjectsTab(page);
   await captureScreen('projects-list-loading');
+  resumeRequests();
   await expect(page.getByText(/Ravelry isn’t responding/).first()).toBeVisible();
   await captureScreen('projects-list-error');
   await ravelry.clearFaults();
@@ -74,7 +86,9 @@ test('empty list and cast on', async ({ page, ravelry, signIn, restartApp, captu
     .getByRole('dialog')
     .getByRole('button', { name: /^Harbor Socks/ })
     .first();
-  await expect(pattern).toBeVisible();
+  await expect(
+    page.getByRole('dialog').getByRole('button', { name: /Socks/ }).nth(2),
+  ).toBeVisible();
   await captureScreen('projects-pattern-picker');
   await pattern.click();
 
@@ -170,9 +184,11 @@ test('detail while loading and failed', async ({ page, ravelry, signIn, captureS
   await signIn('wren');
   await openProjectsTab(page);
   await ravelry.injectFault({ route: PROJECT_ROUTE, status: 503 });
+  const resumeRequests = await delayRequests(page, '**/projects/*');
   await getButton(page, /^Dusk shawl/).click();
   await expect(getButton(page, 'Count rows')).toBeVisible();
   await captureScreen('projects-detail-loading');
+  resumeRequests();
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('projects-detail-error');
 });
@@ -181,9 +197,11 @@ test('gallery while loading and failed', async ({ page, ravelry, signIn, capture
   await signIn('wren');
   await openProject(page, 'Winter socks');
   await ravelry.injectFault({ route: GALLERY_ROUTE, status: 503 });
+  const resumeRequests = await delayRequests(page, GALLERY_URL);
   await getButton(page, 'Pattern, Harbor Socks').click();
   await getButton(page, 'Projects').click();
   await captureScreen('projects-gallery-loading');
+  resumeRequests();
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('projects-gallery-error');
 });
