@@ -16,7 +16,7 @@ test('favorites import', async ({ page, signIn, ravelry, captureScreen }) => {
   await openTab(page, 'Bundles');
   await captureScreen('favorites-bundles-empty');
 
-  await getButton(page, 'Import from Ravelry').click();
+  await openFavoritesMenuItem(page, 'Import from Ravelry');
   await expect(getButton(page, 'Start import')).toBeVisible();
   await captureScreen('favorites-import');
   await ravelry.injectFault({ route: 'GET /people/wren/favorites/list.json', status: 503 });

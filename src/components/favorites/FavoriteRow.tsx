@@ -9,9 +9,13 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { getFavoriteKey, type Favorite } from '@/domain/favorites/model';
+import { useContentWidth, useHasLargeText } from '@/styles/layout';
 
 import { FavoriteButton } from './FavoriteButton';
 import { FavoriteSummary, formatKind } from './FavoriteSummary';
+
+/** Below this content width, the text needs part of the photo's space. */
+const MIN_LARGE_PHOTO_WIDTH = 360;
 
 export const FavoriteRow = memo(function FavoriteRow({
   favorite,
@@ -19,6 +23,8 @@ export const FavoriteRow = memo(function FavoriteRow({
   favorite: Favorite;
 }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useContentWidth() < MIN_LARGE_PHOTO_WIDTH;
+  const hasLargeText = useHasLargeText();
   const { kind, remoteId, title, thumbUrl, creatorName, ownerUsername, note, tags } = favorite;
 
   function openDetail(): void {
@@ -39,9 +45,12 @@ export const FavoriteRow = memo(function FavoriteRow({
         accessibilityHint={[note, ...tags].filter(Boolean).join(', ')}
         onPress={openDetail}
         onLongPress={openEditor}
-        className="flex-row items-center gap-3 p-2 pr-12"
+        className="min-h-24 flex-row items-center gap-3 p-2 pr-12"
       >
-        <FavoriteSummary favorite={favorite} photoClassName="h-24 w-24">
+        <FavoriteSummary
+          favorite={favorite}
+          photoClassName={isNarrow || hasLargeText ? 'h-16 w-16' : 'h-24 w-24'}
+        >
           {note !== '' && (
             <AppText variant="caption" color="text" numberOfLines={2}>
               {note}

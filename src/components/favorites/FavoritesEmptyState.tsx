@@ -7,13 +7,17 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { FavoritesTab } from '@/hooks/favorites/useFavoritesTab';
 
-export function FavoritesEmptyState({ tab }: { tab: FavoritesTab }): ReactElement {
+interface FavoritesEmptyStateProps {
+  tab: FavoritesTab;
+  onCreateBundle?: () => void;
+}
+
+export function FavoritesEmptyState({
+  tab,
+  onCreateBundle,
+}: FavoritesEmptyStateProps): ReactElement {
   const navigation = useNavigation();
   const { segment } = tab;
-  const importAction = {
-    label: 'Import from Ravelry',
-    onPress: () => navigation.navigate('FavoritesImport'),
-  };
   if (tab.isFiltered) {
     return (
       <EmptyState
@@ -28,8 +32,8 @@ export function FavoritesEmptyState({ tab }: { tab: FavoritesTab }): ReactElemen
       <EmptyState
         icon={FolderHeartIcon}
         title="No bundles yet"
-        message="Tap + to gather favorites for a gift list, a trip or someday. Bundles are saved on this phone."
-        action={importAction}
+        message="Gather favorites for a gift list, a trip or someday. Bundles are saved on this phone."
+        action={onCreateBundle && { label: 'New bundle', onPress: onCreateBundle }}
       />
     );
   }
@@ -38,7 +42,10 @@ export function FavoritesEmptyState({ tab }: { tab: FavoritesTab }): ReactElemen
       icon={HeartIcon}
       title={segment === 'all' ? 'No favorites yet' : `No favorite ${segment}s yet`}
       message={`Tap the heart on any ${segment === 'all' ? 'pattern, yarn or project' : segment}. Favorites are saved on this phone and work offline.`}
-      action={importAction}
+      action={{
+        label: 'Import from Ravelry',
+        onPress: () => navigation.navigate('FavoritesImport'),
+      }}
     />
   );
 }

@@ -65,7 +65,12 @@ function ReportSummary({ report }: { report: ImportReport }): ReactElement {
         ))}
       </Card>
       {report.issues.length > 0 && (
-        <SectionTitle title="Changed to fit (still complete on Ravelry)" />
+        <View className="gap-1">
+          <SectionTitle title="Changed to fit" />
+          <AppText variant="caption" className="px-1">
+            These are still complete on Ravelry.
+          </AppText>
+        </View>
       )}
     </View>
   );

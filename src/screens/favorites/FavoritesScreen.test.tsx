@@ -150,6 +150,17 @@ describe('the editor', () => {
   });
 });
 
+it('creates the first bundle from the empty state', async () => {
+  await renderFavorites(createCollection([BEANIE]));
+  await pressControl('Bundles', 'tab');
+  await pressControl('New bundle');
+  fireEvent.changeText(screen.getByLabelText('Bundle name'), ' Trip ');
+
+  await pressControl('Create');
+
+  expect(await screen.findByRole('button', { name: 'Trip, 0 favorites' })).toBeVisible();
+});
+
 it('renames a bundle to another case of its own name', async () => {
   await renderFavorites(undefined, { route: ['Bundle', { bundleId: XMAS.id }] });
   await pressControl('Bundle options');

@@ -63,6 +63,7 @@ function FavoriteList({ tab }: { tab: FavoritesTab }): ReactElement {
 function BundleGrid({ tab }: { tab: FavoritesTab }): ReactElement {
   const { bundles } = tab;
   const [isCreating, setIsCreating] = useState(false);
+  const startCreating = (): void => setIsCreating(true);
   const listRef = useRef<FlashListRef<BundleSummary>>(null);
   useScrollToTop(listRef);
   const columnCount = useContentWidth() >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
@@ -78,9 +79,9 @@ function BundleGrid({ tab }: { tab: FavoritesTab }): ReactElement {
         header={
           bundles.length > 0 && <StorageCaption countText={formatCount(bundles.length, 'bundle')} />
         }
-        emptyState={<FavoritesEmptyState tab={tab} />}
+        emptyState={<FavoritesEmptyState tab={tab} onCreateBundle={startCreating} />}
       />
-      <FloatingActionButton label="New bundle" onPress={() => setIsCreating(true)} />
+      {bundles.length > 0 && <FloatingActionButton label="New bundle" onPress={startCreating} />}
       {isCreating && (
         <BundleNameDialog onCreated={tab.clearFilters} onClose={() => setIsCreating(false)} />
       )}
