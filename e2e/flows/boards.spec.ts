@@ -90,6 +90,16 @@ test('a topic of 5,000 posts opens at the first unread post and jumps to both en
   await scrollUntilVisible(page, getPostMenu(page, 56), 450);
 });
 
+test('a topic opens at the first unread post when posts are taller than estimated', async ({
+  page,
+}) => {
+  await page.addStyleTag({ content: '* { text-size-adjust: 200% !important; }' });
+
+  await getTopicRow(page, SOCK_ALONG).click();
+
+  await expect(getPostMenu(page, 42)).toBeInViewport();
+});
+
 test('the reader stays in position when earlier posts arrive', async ({ page, ravelry }) => {
   await openTopic(page, LONG_TOPIC);
   await ravelry.injectFault({ route: POSTS_ROUTE, status: 503 });

@@ -47,6 +47,7 @@ export async function openSockBoard(page: Page): Promise<void> {
 export async function openTopic(page: Page, topic: SeedTopic): Promise<void> {
   await getTopicRow(page, topic).click();
   await expect(getPostMenu(page, topic.openingPostNumber)).toBeInViewport();
+  await expect(page.getByRole('progressbar')).toBeHidden();
 }
 
 export async function jumpTo(page: Page, target: string): Promise<void> {

@@ -1,12 +1,14 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useState } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { View } from 'react-native';
 
 import { useAccount } from '@/api/accountScope';
 import { AppText } from '@/components/common/AppText';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { Skeleton } from '@/components/common/Skeleton';
 import { NextPageFooter } from '@/components/data/NextPageFooter';
 import { getPostPage, type Post, type Topic } from '@/domain/boards/topics';
+import { useInitialScroll } from '@/hooks/boards/useInitialScroll';
 import type { TopicReader } from '@/hooks/boards/useTopicReader';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { CARD_GAP, PAGE_MARGIN } from '@/styles/layout';
@@ -23,29 +25,24 @@ interface PostListProps {
   posts: Post[];
   reader: TopicReader;
   onMenuPress: (post: Post) => void;
-  ref: Ref<FlashListRef<Post>>;
+  ref: RefObject<FlashListRef<Post> | null>;
 }
 
 function getPostKey(post: Post): string {
   return String(post.number);
 }
 
-function findInitialIndex(posts: Post[], postNumber: number): number {
-  const index = posts.findIndex((post) => post.number >= postNumber);
-  return index < 0 ? posts.length - 1 : index;
-}
-
 /** Opens at the window's anchor. FlashList keeps the visible post still when rows are added. */
 export function PostList({ topic, posts, reader, onMenuPress, ref }: PostListProps): ReactElement {
   const { username } = useAccount();
   const { anchorNumber, earlierPage, laterPage } = reader.postWindow;
-  const [initialIndex] = useState(() => findInitialIndex(posts, anchorNumber));
+  const { isPositioned, scrollToAnchor } = useInitialScroll(ref, posts, anchorNumber);
   const refreshControl = usePullToRefresh(reader.refreshPosts);
 
   function handleViewableItems({ viewableItems }: { viewableItems: ViewToken<Post>[] }): void {
     const first = viewableItems[0]?.item;
     const last = viewableItems.at(-1)?.item;
-    if (first && last) reader.handleVisiblePosts(first.number, last.number);
+    if (isPositioned && first && last) reader.handleVisiblePosts(first.number, last.number);
   }
 
   function renderPost({ item: post, index }: { item: Post; index: number }): ReactElement {
@@ -79,25 +76,32 @@ export function PostList({ topic, posts, reader, onMenuPress, ref }: PostListPro
   }
 
   return (
-    <FlashList
-      ref={ref}
-      data={posts}
-      keyExtractor={getPostKey}
-      renderItem={renderPost}
-      initialScrollIndex={initialIndex}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={handleViewableItems}
-      onEndReached={laterPage.status === 'available' ? laterPage.loadPage : undefined}
-      onEndReachedThreshold={2}
-      ListFooterComponent={
-        <View style={{ paddingBottom: CARD_GAP }}>
-          <NextPageFooter nextPage={laterPage} />
+    <>
+      <FlashList
+        ref={ref}
+        data={posts}
+        keyExtractor={getPostKey}
+        renderItem={renderPost}
+        onLoad={scrollToAnchor}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItems}
+        onEndReached={laterPage.status === 'available' ? laterPage.loadPage : undefined}
+        onEndReachedThreshold={2}
+        ListFooterComponent={
+          <View style={{ paddingBottom: CARD_GAP }}>
+            <NextPageFooter nextPage={laterPage} />
+          </View>
+        }
+        refreshControl={refreshControl}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      {!isPositioned && (
+        <View className="absolute inset-0 overflow-hidden bg-background">
+          <Skeleton shape="text" />
         </View>
-      }
-      refreshControl={refreshControl}
-      contentContainerStyle={CONTENT_STYLE}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+      )}
+    </>
   );
 }
