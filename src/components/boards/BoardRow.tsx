@@ -10,6 +10,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { SkeletonBlock } from '@/components/common/Skeleton';
 import type { Board } from '@/domain/boards/topics';
+import { useHasLargeText } from '@/styles/layout';
 
 interface BoardRowProps {
   board: Board;
@@ -22,13 +23,14 @@ export const BoardRow = memo(function BoardRow({ board, onPress }: BoardRowProps
   const unreadLabel = activity?.unreadCount
     ? `${activity.unreadCount}${activity.mayHaveMoreUnread ? '+' : ''} unread`
     : null;
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       aria-label={unreadLabel ? `${board.name}, ${unreadLabel}` : board.name}
       onPress={() => onPress(board)}
       className="min-h-20 flex-row items-center gap-3 py-3 pl-3.5 pr-3"
     >
-      <Avatar name={board.name} size={46} />
+      {!hasLargeText && <Avatar name={board.name} size={46} />}
       <View className="flex-1 gap-0.5">
         <AppText variant="bodyStrong" numberOfLines={2}>
           {board.name}
@@ -39,8 +41,11 @@ export const BoardRow = memo(function BoardRow({ board, onPress }: BoardRowProps
             {activity.latestTopicTitle ?? 'No topics yet'}
           </AppText>
         )}
+        {unreadLabel && hasLargeText && (
+          <Badge label={unreadLabel} tone="primary" className="mt-1" />
+        )}
       </View>
-      {unreadLabel ? (
+      {unreadLabel && !hasLargeText ? (
         <Badge label={unreadLabel} tone="primary" className="self-center" />
       ) : (
         <Icon icon={ChevronRightIcon} size={20} color="text-muted" />

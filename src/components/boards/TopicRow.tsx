@@ -10,6 +10,7 @@ import { Card } from '@/components/common/Card';
 import { countUnreadPosts, describeTopicActivity, type Topic } from '@/domain/boards/topics';
 import { useIsBlocked } from '@/storage/blockedMemberStore';
 import { useHasReplyDraft } from '@/storage/replyDraftStore';
+import { useHasLargeText } from '@/styles/layout';
 
 interface TopicRowProps {
   topic: Topic;
@@ -31,6 +32,7 @@ export const TopicRow = memo(function TopicRow({
   const hasDraft = useHasReplyDraft(topic.id);
   const activity = describeTopicActivity(topic, useIsBlocked(lastPoster) ? undefined : lastPoster);
   const unreadLabel = getUnreadLabel(topic);
+  const hasLargeText = useHasLargeText();
   const marks = [
     { label: 'Pinned', icon: PinIcon, isShown: topic.isPinned },
     { label: 'Locked', icon: LockIcon, isShown: topic.isLocked },
@@ -44,8 +46,8 @@ export const TopicRow = memo(function TopicRow({
       onPress={() => onPress(topic)}
       className="gap-1.5 py-3.5"
     >
-      <View className="flex-row items-start gap-3">
-        <AppText variant={unreadLabel ? 'bodyStrong' : 'body'} numberOfLines={3} className="flex-1">
+      <View className={hasLargeText ? 'gap-1.5' : 'flex-row items-start justify-between gap-3'}>
+        <AppText variant={unreadLabel ? 'bodyStrong' : 'body'} numberOfLines={3} className="shrink">
           {topic.title}
         </AppText>
         {unreadLabel && <Badge label={unreadLabel} tone="primary" />}

@@ -18,7 +18,7 @@ import type { BundleSummary } from '@/domain/favorites/bundles';
 import { getFavoriteKey, type Favorite } from '@/domain/favorites/model';
 import { formatCount } from '@/domain/text';
 import { useFavoritesTab, type FavoritesTab } from '@/hooks/favorites/useFavoritesTab';
-import { FLOATING_BUTTON_CLEARANCE, useContentWidth } from '@/styles/layout';
+import { FLOATING_BUTTON_CLEARANCE, useContentWidth, useHasLargeText } from '@/styles/layout';
 
 const MIN_THREE_COLUMN_WIDTH = 600;
 
@@ -66,7 +66,8 @@ function BundleGrid({ tab }: { tab: FavoritesTab }): ReactElement {
   const startCreating = (): void => setIsCreating(true);
   const listRef = useRef<FlashListRef<BundleSummary>>(null);
   useScrollToTop(listRef);
-  const columnCount = useContentWidth() >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const regularColumnCount = useContentWidth() >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const columnCount = useHasLargeText() ? regularColumnCount - 1 : regularColumnCount;
   return (
     <>
       <DataList
