@@ -32,10 +32,9 @@ async function waitForImagesAndFonts(page: Page): Promise<void> {
     () =>
       document.fonts.status === 'loaded' &&
       Array.from(document.images).every((image) => {
-        // A lazy image outside the viewport never loads.
-        const { top, bottom, left, right } = image.getBoundingClientRect();
-        const isInViewport = top < innerHeight && bottom > 0 && left < innerWidth && right > 0;
-        return image.complete || !isInViewport;
+        // A lazy image never loads while it is outside the viewport or clipped by its list.
+        image.loading = 'eager';
+        return image.complete;
       }),
   );
 }
