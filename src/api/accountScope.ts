@@ -57,8 +57,3 @@ export function useAccount(): Account {
 export function useApi(): ApiClient {
   return useAccountScope().api;
 }
-
-/** For downloads and uploads, which do not go through the ApiClient. */
-export function useAuthorize(): Credentials['authorize'] {
-  return useAccountScope().credentials.authorize;
-}
