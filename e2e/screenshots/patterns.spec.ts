@@ -154,7 +154,7 @@ test('loading, error and offline', async ({ page, signIn, ravelry, setOffline, c
   await page.getByRole('button', { name: 'Retry' }).first().click();
   await waitForResults(page);
   await setOffline(true);
-  await page.getByText('Offline', { exact: true }).waitFor();
+  await page.getByRole('alert').getByText('Offline').waitFor();
   await captureScreen('patterns-offline');
 
   await getPatternRows(page).last().click();
