@@ -9,13 +9,16 @@ import (
 	"strings"
 )
 
-const samplePageSize = 20
+const (
+	patternSampleSize = 5
+	yarnSampleSize    = 20
+)
 
 var errNoResult = errors.New("the search has no result")
 
 // samplePatterns returns the full records of the most popular results of query, at least one.
 func (c assumptionChecker) samplePatterns(ctx context.Context, query PatternQuery) ([]Pattern, error) {
-	query.Sort, query.Page, query.PageSize = "popularity", 1, samplePageSize
+	query.Sort, query.Page, query.PageSize = "popularity", 1, patternSampleSize
 	ids, _, err := c.SearchPatterns(ctx, c.token, query)
 	if err != nil {
 		return nil, err
@@ -38,7 +41,7 @@ func (c assumptionChecker) samplePatterns(ctx context.Context, query PatternQuer
 
 // sampleYarns returns the most used results of query, at least one.
 func (c assumptionChecker) sampleYarns(ctx context.Context, query YarnQuery) ([]Yarn, error) {
-	query.Sort, query.Page, query.PageSize = "projects", 1, samplePageSize
+	query.Sort, query.Page, query.PageSize = "projects", 1, yarnSampleSize
 	yarns, _, err := c.SearchYarns(ctx, c.token, query)
 	if err == nil && len(yarns) == 0 {
 		return nil, errNoResult
@@ -96,7 +99,7 @@ func (c assumptionChecker) checkCompanyFilter(ctx context.Context) error {
 		return err
 	}
 	name := popularYarns[0].GetCompanyName()
-	companies, err := c.SearchYarnCompanies(ctx, c.token, string(name), samplePageSize)
+	companies, err := c.SearchYarnCompanies(ctx, c.token, string(name), yarnSampleSize)
 	if err != nil {
 		return err
 	}
