@@ -9,9 +9,6 @@ import (
 	"woolwren/server/internal/stash"
 )
 
-// CatalogConfig holds the settings of the catalog area.
-type CatalogConfig struct{}
-
 // catalogServices holds what the catalog area offers to the areas wired after it.
 type catalogServices struct {
 	Service *catalog.Service

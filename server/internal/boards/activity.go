@@ -52,7 +52,7 @@ func summarizeActivity(page ravelry.TopicPage) api.BoardActivity {
 			activity.UnreadCount++
 		}
 	}
-	activity.MayHaveMoreUnread = page.Paginator.PageCount > 1 && isUnread(page.Topics[len(page.Topics)-1])
+	activity.MayHaveMoreUnread = page.Paginator.HasPageAfter(1) && isUnread(page.Topics[len(page.Topics)-1])
 	latest := slices.MaxFunc(page.Topics, func(a, b ravelry.Topic) int { return a.RepliedAt.Compare(b.RepliedAt.Time) })
 	activity.LatestTopicTitle = nullable.String(latest.Title)
 	return activity

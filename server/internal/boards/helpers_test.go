@@ -26,13 +26,6 @@ const (
 	replyRoute  = "POST /topics/{id}/reply.json"
 )
 
-func startAsWren(t *testing.T, options ...testserver.Option) (*testserver.Server, *testserver.Client) {
-	t.Helper()
-	t.Parallel()
-	server := testserver.Start(t, options...)
-	return server, server.SignIn(t, "wren")
-}
-
 func getJSON[T any](t *testing.T, client *testserver.Client, pathFormat string, arguments ...any) T {
 	t.Helper()
 	return testserver.Decode[T](t, client.Get(t, fmt.Sprintf(pathFormat, arguments...)))

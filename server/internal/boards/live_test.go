@@ -20,7 +20,7 @@ func subscribeToTopic(t *testing.T, client *testserver.Client, topicID int64) *t
 }
 
 func TestSubscriberIsToldOfANewPost(t *testing.T) {
-	server, client := startAsWren(t, withFastPolling)
+	server, client := testserver.StartSignedIn(t, "wren", withFastPolling)
 	socket := subscribeToTopic(t, client, sockAlongID)
 
 	server.Ravelry.AddPost(t, fakeravelry.NewPost{TopicID: sockAlongID, Username: "tinkback", Body: "Me too"})
@@ -29,7 +29,7 @@ func TestSubscriberIsToldOfANewPost(t *testing.T) {
 }
 
 func TestSubscriberIsToldOfLocking(t *testing.T) {
-	server, client := startAsWren(t, withFastPolling)
+	server, client := testserver.StartSignedIn(t, "wren", withFastPolling)
 	socket := subscribeToTopic(t, client, sockAlongID)
 
 	server.Ravelry.LockTopic(t, sockAlongID)
@@ -38,7 +38,7 @@ func TestSubscriberIsToldOfLocking(t *testing.T) {
 }
 
 func TestSubscriptionToAnUnreadableTopicIsRefused(t *testing.T) {
-	server, client := startAsWren(t, withFastPolling)
+	server, client := testserver.StartSignedIn(t, "wren", withFastPolling)
 	subscribeToTopic(t, server.SignIn(t, "hoarder"), privateTopicID)
 
 	actual := client.OpenSocket(t).Subscribe(t, "topic", privateTopicID)
@@ -47,7 +47,7 @@ func TestSubscriptionToAnUnreadableTopicIsRefused(t *testing.T) {
 }
 
 func TestTopicIsNotPolledAfterItsLastSubscriberLeaves(t *testing.T) {
-	server, client := startAsWren(t, withFastPolling)
+	server, client := testserver.StartSignedIn(t, "wren", withFastPolling)
 	socket := subscribeToTopic(t, client, longTopicID)
 	socket.Unsubscribe(t, "topic", longTopicID)
 	// The polls of another topic measure the passing intervals.

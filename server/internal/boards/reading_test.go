@@ -36,7 +36,7 @@ func markRead(t *testing.T, client *testserver.Client, postNumber int) {
 }
 
 func TestBoardsOfAllSetsAreListedOnceInOrder(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	var actual []int64
 	for _, board := range getJSON[api.BoardList](t, client, "/boards").Boards {
@@ -47,7 +47,7 @@ func TestBoardsOfAllSetsAreListedOnceInOrder(t *testing.T) {
 }
 
 func TestMemberWithoutBoardsGetsAnEmptyList(t *testing.T) {
-	server, _ := startAsWren(t)
+	server, _ := testserver.StartSignedIn(t, "wren")
 
 	actual := server.SignIn(t, "newbie").Get(t, "/boards")
 
@@ -55,14 +55,14 @@ func TestMemberWithoutBoardsGetsAnEmptyList(t *testing.T) {
 }
 
 func TestActivityCountsUnreadTopics(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	expected := api.BoardActivity{UnreadCount: 4, LatestTopicTitle: new("January sock-along")}
 	assert.Equal(t, expected, getActivity(t, client))
 }
 
 func TestActivityIsCached(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	getActivity(t, client)
 	getActivity(t, client)
@@ -71,7 +71,7 @@ func TestActivityIsCached(t *testing.T) {
 }
 
 func TestActivityIsNotSharedBetweenMembers(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	getActivity(t, client)
 
 	actual := getActivity(t, server.SignIn(t, "hoarder"))
@@ -81,7 +81,7 @@ func TestActivityIsNotSharedBetweenMembers(t *testing.T) {
 }
 
 func TestReadingATopicToItsEndLowersTheUnreadCount(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	expected := getActivity(t, client).UnreadCount - 1
 
 	markRead(t, client, sockAlongPostCount)
@@ -90,7 +90,7 @@ func TestReadingATopicToItsEndLowersTheUnreadCount(t *testing.T) {
 }
 
 func TestReadMarkerNeverMovesBackward(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	markRead(t, client, 42)
 	markRead(t, client, 10)
@@ -99,7 +99,7 @@ func TestReadMarkerNeverMovesBackward(t *testing.T) {
 }
 
 func TestTopicListDoesNotWaitForLastPosters(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	actual := listTopics(t, client, 1)
 
@@ -108,7 +108,7 @@ func TestTopicListDoesNotWaitForLastPosters(t *testing.T) {
 }
 
 func TestTopicListMarksPinnedAndLockedTopics(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := listTopics(t, client, 1).Topics[1]
 
@@ -118,14 +118,14 @@ func TestTopicListMarksPinnedAndLockedTopics(t *testing.T) {
 }
 
 func TestOnlyTheLastTopicPageHasNoNextPage(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	assert.Equal(t, new(3), listTopics(t, client, 2).NextPage)
 	assert.Nil(t, listTopics(t, client, 3).NextPage)
 }
 
 func TestLastPosterIsCachedUntilThePostCountChanges(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	listLastPosters(t, client, "4001:43")
 	server.Ravelry.AddPost(t, fakeravelry.NewPost{TopicID: sockAlongID, Username: "tinkback", Body: "Me too"})
 
@@ -135,21 +135,21 @@ func TestLastPosterIsCachedUntilThePostCountChanges(t *testing.T) {
 }
 
 func TestTopicListIncludesCachedLastPosters(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	listLastPosters(t, client, "4001:43")
 
 	assert.Equal(t, new("heelturner"), listTopics(t, client, 1).Topics[2].LastPoster)
 }
 
 func TestLastPosterOfAPrivateTopicIsNotSharedThroughTheCache(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	require.Len(t, listLastPosters(t, server.SignIn(t, "hoarder"), "4901:4"), 1)
 
 	assert.Empty(t, listLastPosters(t, client, "4901:4"))
 }
 
 func TestInvalidLastPosterLookupsAreRefused(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	for _, query := range []string{"topic=4001", "topic=a:b", strings.Repeat("topic=4001:43&", 21)} {
 		assert.Equal(t, api.ErrorCodeInvalidRequest, client.Get(t, "/last-posters?"+query).GetErrorCode(t), query)
@@ -157,7 +157,7 @@ func TestInvalidLastPosterLookupsAreRefused(t *testing.T) {
 }
 
 func TestAnyPageOfALongTopicCostsOneCall(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	actual := getJSON[api.PostPage](t, client, "/topics/%d/posts?page=200", longTopicID).Posts
 
@@ -166,7 +166,7 @@ func TestAnyPageOfALongTopicCostsOneCall(t *testing.T) {
 }
 
 func TestDeletedPostHasNoBody(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := getJSON[api.PostPage](t, client, "/topics/%d/posts?page=1", variedTopicID).Posts[2]
 
@@ -175,7 +175,7 @@ func TestDeletedPostHasNoBody(t *testing.T) {
 }
 
 func TestPostOfAClosedAccountHasNoAuthor(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := getJSON[api.PostPage](t, client, "/topics/%d/posts?page=1", variedTopicID).Posts[5]
 
@@ -183,7 +183,7 @@ func TestPostOfAClosedAccountHasNoAuthor(t *testing.T) {
 }
 
 func TestPrivateTopicIsForbidden(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := client.Get(t, fmt.Sprintf("/topics/%d/posts?page=1", privateTopicID))
 
@@ -191,7 +191,7 @@ func TestPrivateTopicIsForbidden(t *testing.T) {
 }
 
 func TestErasureDropsCachedBoardData(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	getActivity(t, client)
 	listLastPosters(t, client, "4001:43")
 	keys := []string{server.Redis.Key("board_activity", "1001"), server.Redis.Key("last_posters", "1001")}

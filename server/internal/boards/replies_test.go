@@ -38,7 +38,7 @@ func countNewPosts(t *testing.T, client *testserver.Client) int {
 }
 
 func TestReplyIsAppendedWithTheMembersUsername(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := testserver.Decode[api.Post](t, sendThanks(t, client, firstKey))
 
@@ -46,7 +46,7 @@ func TestReplyIsAppendedWithTheMembersUsername(t *testing.T) {
 }
 
 func TestReplyKeepsFormCharactersAndNonLatinText(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	expected := "50% wool & silk + 靴下 🧦\nparent_post_id=1"
 
 	actual := testserver.Decode[api.Post](t, sendPost(t, client, sockAlongPostsPath, firstKey, api.NewPost{Body: expected}))
@@ -55,7 +55,7 @@ func TestReplyKeepsFormCharactersAndNonLatinText(t *testing.T) {
 }
 
 func TestReplyToAPostNamesItsParent(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	post := api.NewPost{Body: "Lovely", ParentPostID: new(int64(40010041))}
 
 	actual := testserver.Decode[api.Post](t, sendPost(t, client, sockAlongPostsPath, firstKey, post))
@@ -64,7 +64,7 @@ func TestReplyToAPostNamesItsParent(t *testing.T) {
 }
 
 func TestReplyLengthIsOneTo20000Characters(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	for body, expected := range map[string]int{
 		"":                          http.StatusBadRequest,
@@ -77,7 +77,7 @@ func TestReplyLengthIsOneTo20000Characters(t *testing.T) {
 }
 
 func TestConcurrentRepeatsOfAKeyPostOnce(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	var group sync.WaitGroup
 	for range 4 {
@@ -89,7 +89,7 @@ func TestConcurrentRepeatsOfAKeyPostOnce(t *testing.T) {
 }
 
 func TestIdenticalRepliesWithTwoKeysPostTwice(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	sendThanks(t, client, firstKey)
 	sendThanks(t, client, secondKey)
@@ -98,7 +98,7 @@ func TestIdenticalRepliesWithTwoKeysPostTwice(t *testing.T) {
 }
 
 func TestTimeoutAfterTheCommitReturnsTheCommittedPost(t *testing.T) {
-	server, client := startAsWren(t, testserver.WithEnv("RAVELRY_TIMEOUT", "3s"))
+	server, client := testserver.StartSignedIn(t, "wren", testserver.WithEnv("RAVELRY_TIMEOUT", "3s"))
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: replyRoute, CommitThenHang: true})
 
 	actual := testserver.Decode[api.Post](t, sendThanks(t, client, firstKey))
@@ -108,7 +108,7 @@ func TestTimeoutAfterTheCommitReturnsTheCommittedPost(t *testing.T) {
 }
 
 func TestRetryFindsAPostThatWasCommittedDuringAnOutage(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: replyRoute, Count: 1, CommitThenDisconnect: true})
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: postsRoute, Count: 1, Status: http.StatusServiceUnavailable})
 	require.Equal(t, api.ErrorCodeUpstreamUnavailable, sendThanks(t, client, firstKey).GetErrorCode(t))
@@ -120,7 +120,7 @@ func TestRetryFindsAPostThatWasCommittedDuringAnOutage(t *testing.T) {
 }
 
 func TestAnotherMembersIdenticalPostIsNotMistakenForTheReply(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: replyRoute, Count: 1, Status: http.StatusBadGateway})
 	sendThanks(t, client, firstKey)
 	server.Ravelry.AddPost(t, fakeravelry.NewPost{TopicID: sockAlongID, Username: "tinkback", Body: "Thanks!"})
@@ -129,7 +129,7 @@ func TestAnotherMembersIdenticalPostIsNotMistakenForTheReply(t *testing.T) {
 }
 
 func TestResendPostsAReplyThatNeverArrived(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: replyRoute, Count: 1, Status: http.StatusBadGateway})
 	sendThanks(t, client, firstKey)
 
@@ -139,7 +139,7 @@ func TestResendPostsAReplyThatNeverArrived(t *testing.T) {
 }
 
 func TestRepeatAfterATokenRefreshPostsOnce(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.ExpireTokens()
 	require.Equal(t, api.ErrorCodeUnauthorized, sendThanks(t, client, firstKey).GetErrorCode(t))
 	client.Session = testserver.Decode[api.Session](t, client.Refresh(t))
@@ -151,7 +151,7 @@ func TestRepeatAfterATokenRefreshPostsOnce(t *testing.T) {
 }
 
 func TestReplyToALockedTopicIsExplained(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := sendPost(t, client, fmt.Sprintf("/topics/%d/posts", lockedTopicID), firstKey, api.NewPost{Body: "Late"})
 
@@ -159,7 +159,7 @@ func TestReplyToALockedTopicIsExplained(t *testing.T) {
 }
 
 func TestMissingScopeIsExplainedAndKeepsTheSession(t *testing.T) {
-	server, _ := startAsWren(t)
+	server, _ := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.SetConsent(fakeravelry.Consent{WithheldScopes: []string{"forum-write"}})
 	client := server.SignIn(t, "wren")
 
@@ -168,7 +168,7 @@ func TestMissingScopeIsExplainedAndKeepsTheSession(t *testing.T) {
 }
 
 func TestFailedReplyLeavesNoTextInTheLog(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: replyRoute, Disconnect: true})
 
 	require.Equal(t, api.ErrorCodeUpstreamUnavailable, sendThanks(t, client, firstKey).GetErrorCode(t))

@@ -40,7 +40,7 @@ func (s *Service) ListTopics(ctx context.Context, member auth.Member, boardID in
 	for index, topic := range upstream.Topics {
 		result.Topics[index] = s.toTopic(topic)
 	}
-	if page < int(upstream.Paginator.PageCount) {
+	if upstream.Paginator.HasPageAfter(page) {
 		result.NextPage = new(page + 1)
 	}
 	return result, s.addCachedLastPosters(ctx, member.UserID, result.Topics)

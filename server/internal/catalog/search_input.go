@@ -51,7 +51,7 @@ func (c cursor) String() string {
 }
 
 func getNextCursor(page int, paginator ravelry.Paginator) *string {
-	if page >= min(int(paginator.LastPage), maxPage) {
+	if page >= maxPage || !paginator.HasPageAfter(page) {
 		return nil
 	}
 	return new(cursor{page: page + 1}.String())

@@ -9,10 +9,6 @@ import (
 	"woolwren/server/internal/ravelry"
 )
 
-func hasNextPage(paginator ravelry.Paginator, page int) bool {
-	return page < int(max(paginator.LastPage, paginator.PageCount))
-}
-
 func toKind(itemType ravelry.Text) api.FavoriteKind {
 	return api.FavoriteKind(strings.ToLower(string(itemType)))
 }
@@ -21,7 +17,7 @@ func toFavoritePage(response ravelry.BookmarkPage, page int) api.RemoteFavoriteP
 	result := api.RemoteFavoritePage{
 		Items:      []api.RemoteFavorite{},
 		TotalCount: int(response.Paginator.Results),
-		HasMore:    hasNextPage(response.Paginator, page),
+		HasMore:    response.Paginator.HasPageAfter(page),
 	}
 	for _, bookmark := range response.Bookmarks {
 		kind := toKind(bookmark.Type)

@@ -35,7 +35,7 @@ func (s *Service) ListBundles(ctx context.Context, member auth.Member, page int)
 	if err != nil {
 		return api.RemoteBundlePage{}, fmt.Errorf("list bundles page %d: %w", page, err)
 	}
-	result := api.RemoteBundlePage{Items: []api.RemoteBundle{}, HasMore: hasNextPage(response.Paginator, page)}
+	result := api.RemoteBundlePage{Items: []api.RemoteBundle{}, HasMore: response.Paginator.HasPageAfter(page)}
 	for _, bundle := range response.Bundles {
 		result.Items = append(result.Items, api.RemoteBundle{ID: int64(bundle.ID), Name: string(bundle.Name), HasNotes: bundle.Notes != ""})
 	}

@@ -14,15 +14,8 @@ import (
 
 const shortLinkRoute = "GET /ravel.me/{code}"
 
-func startServer(t *testing.T) (*testserver.Server, *testserver.Client) {
-	t.Helper()
-	t.Parallel()
-	server := testserver.Start(t)
-	return server, server.SignIn(t, "wren")
-}
-
 func TestPermalinkResolvesToItsID(t *testing.T) {
-	_, client := startServer(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	for query, expected := range map[string]int64{
 		"kind=pattern&permalink=ember-star-beanie":             101,
 		"kind=pattern&permalink=1898-skating-cap-2":            209,
@@ -41,7 +34,7 @@ func TestPermalinkResolvesToItsID(t *testing.T) {
 }
 
 func TestUnknownLinkIsNotFound(t *testing.T) {
-	_, client := startServer(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	for _, path := range []string{
 		"permalink?kind=pattern&permalink=missing",
 		"permalink?kind=pattern&permalink=101",
@@ -57,7 +50,7 @@ func TestUnknownLinkIsNotFound(t *testing.T) {
 }
 
 func TestMalformedLinkIsRefused(t *testing.T) {
-	_, client := startServer(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	for _, path := range []string{
 		"permalink?kind=shop&permalink=hat",
 		"permalink?kind=pattern&permalink=",
@@ -75,7 +68,7 @@ func TestMalformedLinkIsRefused(t *testing.T) {
 }
 
 func TestShortLinkExpandsToItsLocation(t *testing.T) {
-	_, client := startServer(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	for query, expected := range map[string]string{
 		"code=night-ferry":        "https://www.ravelry.com/patterns/library/night-ferry",
 		"username=wren&code=5001": "https://www.ravelry.com/projects/wren/winter-socks",
@@ -91,7 +84,7 @@ func TestShortLinkExpandsToItsLocation(t *testing.T) {
 }
 
 func TestShortLinkRequestCarriesNoToken(t *testing.T) {
-	server, client := startServer(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	client.Get(t, "/links/short?code=night-ferry")
 
@@ -101,7 +94,7 @@ func TestShortLinkRequestCarriesNoToken(t *testing.T) {
 }
 
 func TestShortLinkOutageIsReportedAsUnavailable(t *testing.T) {
-	server, client := startServer(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: shortLinkRoute, Status: http.StatusServiceUnavailable})
 
 	actual := client.Get(t, "/links/short?code=night-ferry").GetErrorCode(t)

@@ -39,7 +39,7 @@ func countCreatedProjects(t *testing.T, client *testserver.Client) int {
 }
 
 func TestCreatedProjectIsListedWithItsValues(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	patternID := *getProject(t, client, socksID).PatternID
 
 	postProject(t, client, "/projects", uuid.NewString(), fields{"name": "  Garden hat\n", "patternId": patternID})
@@ -50,7 +50,7 @@ func TestCreatedProjectIsListedWithItsValues(t *testing.T) {
 }
 
 func TestCreateCountsAnEmojiAsOneCharacter(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := postProject(t, client, "/projects", uuid.NewString(),
 		fields{"name": strings.Repeat("🧶", 100), "notes": strings.Repeat("🧶", 9_999) + "\r\n"})
@@ -59,7 +59,7 @@ func TestCreateCountsAnEmojiAsOneCharacter(t *testing.T) {
 }
 
 func TestCreateRefusesInvalidValues(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	cases := map[string]struct {
 		overrides     fields
 		expectedField string
@@ -87,13 +87,13 @@ func TestCreateRefusesInvalidValues(t *testing.T) {
 }
 
 func TestCreateRequiresAUUIDAsIdempotencyKey(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	require.Equal(t, api.ErrorCodeInvalidRequest, castOn(t, client, "1").GetErrorCode(t))
 }
 
 func TestRepeatedKeyReturnsTheFirstProject(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	key := uuid.NewString()
 	expected := getCreatedID(t, castOn(t, client, key))
 
@@ -101,7 +101,7 @@ func TestRepeatedKeyReturnsTheFirstProject(t *testing.T) {
 }
 
 func TestDoubleTapAcrossInstancesCreatesOneProject(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	clients := []*testserver.Client{client, server.StartInstance(t).NewClient(client.Session)}
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: createRoute, Delay: 200 * time.Millisecond})
 	key, responses := uuid.NewString(), make(chan testserver.Response)
@@ -115,7 +115,7 @@ func TestDoubleTapAcrossInstancesCreatesOneProject(t *testing.T) {
 }
 
 func TestKeyIsScopedToItsMember(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	key := uuid.NewString()
 	castOn(t, client, key)
 
@@ -125,7 +125,7 @@ func TestKeyIsScopedToItsMember(t *testing.T) {
 }
 
 func TestCommitThenDisconnectReturnsTheCommittedProject(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: createRoute, CommitThenDisconnect: true})
 
 	actual := castOn(t, client, uuid.NewString())
@@ -135,7 +135,7 @@ func TestCommitThenDisconnectReturnsTheCommittedProject(t *testing.T) {
 }
 
 func TestRepeatFindsAProjectThatTheFirstRequestCouldNot(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: createRoute, CommitThenDisconnect: true})
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: listRoute, Status: http.StatusServiceUnavailable, Count: 1})
 	key := uuid.NewString()
@@ -148,7 +148,7 @@ func TestRepeatFindsAProjectThatTheFirstRequestCouldNot(t *testing.T) {
 }
 
 func TestRepeatsAfterAnUnknownOutcomeDoNotResend(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: createRoute, Disconnect: true, Count: 1})
 	key := uuid.NewString()
 	castOn(t, client, key)
@@ -160,7 +160,7 @@ func TestRepeatsAfterAnUnknownOutcomeDoNotResend(t *testing.T) {
 }
 
 func TestResendAfterAnUnknownOutcomeCreatesTheProject(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: createRoute, Disconnect: true, Count: 1})
 	key := uuid.NewString()
 	castOn(t, client, key)
@@ -171,7 +171,7 @@ func TestResendAfterAnUnknownOutcomeCreatesTheProject(t *testing.T) {
 }
 
 func TestUnknownOutcomeDoesNotAdoptAnOlderProjectOfTheSameName(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: createRoute, Disconnect: true})
 
 	actual := postProject(t, client, "/projects", uuid.NewString(), fields{"name": "Winter socks"})
@@ -180,7 +180,7 @@ func TestUnknownOutcomeDoesNotAdoptAnOlderProjectOfTheSameName(t *testing.T) {
 }
 
 func TestUnknownOutcomeDoesNotAdoptTheProjectOfAnotherKey(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	castOn(t, client, uuid.NewString())
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: createRoute, Disconnect: true})
 
@@ -188,7 +188,7 @@ func TestUnknownOutcomeDoesNotAdoptTheProjectOfAnotherKey(t *testing.T) {
 }
 
 func TestDefiniteRefusalFreesTheKey(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: createRoute, Status: http.StatusBadRequest, Count: 1})
 	key := uuid.NewString()
 	require.Equal(t, api.ErrorCodeUpstreamRejected, castOn(t, client, key).GetErrorCode(t))
@@ -197,7 +197,7 @@ func TestDefiniteRefusalFreesTheKey(t *testing.T) {
 }
 
 func TestKeysExpire(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	castOn(t, client, uuid.NewString())
 	server.Clock.Advance(idempotency.Retention + time.Minute)
 
@@ -207,7 +207,7 @@ func TestKeysExpire(t *testing.T) {
 }
 
 func TestDeletingAccountDataRemovesOnlyThatMembersKeys(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	castOn(t, client, uuid.NewString())
 	castOn(t, server.SignIn(t, "newbie"), uuid.NewString())
 

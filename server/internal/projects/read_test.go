@@ -23,7 +23,7 @@ func getGalleryPage(t *testing.T, client *testserver.Client, patternID int64, pa
 }
 
 func TestListJoinsAllOfRavelrysPages(t *testing.T) {
-	server, _ := startAsWren(t)
+	server, _ := testserver.StartSignedIn(t, "wren")
 
 	actualIDs := map[int64]bool{}
 	for _, project := range listProjects(t, server.SignIn(t, "hoarder")) {
@@ -34,7 +34,7 @@ func TestListJoinsAllOfRavelrysPages(t *testing.T) {
 }
 
 func TestListIsEmptyForANewMember(t *testing.T) {
-	server, _ := startAsWren(t)
+	server, _ := testserver.StartSignedIn(t, "wren")
 
 	actual := server.SignIn(t, "newbie").Get(t, "/projects")
 
@@ -42,13 +42,13 @@ func TestListIsEmptyForANewMember(t *testing.T) {
 }
 
 func TestDateWithoutADayIsReportedAsAMonth(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	require.Equal(t, "2025-03", *getProject(t, client, monthOnlyID).StartedAt)
 }
 
 func TestNullFieldsGetDefaults(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	editOnWebsite(t, server, socksID, fields{"name": nil, "project_status_id": nil, "craft_id": nil, "progress": nil, "notes": nil})
 
 	actual := getProject(t, client, socksID)
@@ -58,7 +58,7 @@ func TestNullFieldsGetDefaults(t *testing.T) {
 }
 
 func TestAnotherMembersProjectIsNotOwn(t *testing.T) {
-	server, _ := startAsWren(t)
+	server, _ := testserver.StartSignedIn(t, "wren")
 
 	actual := getProject(t, server.SignIn(t, "newbie"), socksID)
 
@@ -74,7 +74,7 @@ func TestOwnerCannotBeADotSegment(t *testing.T) {
 }
 
 func TestGalleryPagesHoldEveryProjectOnce(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	patternID := *getProject(t, client, socksID).PatternID
 
 	page := getGalleryPage(t, client, patternID, 1)

@@ -65,7 +65,7 @@ func (s *Service) ListGallery(ctx context.Context, member auth.Member, patternID
 		Projects:   slices.DeleteFunc(normalizeProjects(source.Projects), func(p Project) bool { return len(p.Photos) == 0 }),
 		TotalCount: int(source.Paginator.Results),
 	}
-	if page < int(source.Paginator.PageCount) {
+	if source.Paginator.HasPageAfter(page) {
 		gallery.NextPage = page + 1
 	}
 	return gallery, nil

@@ -28,13 +28,6 @@ const (
 
 type fields = map[string]any
 
-func startAsWren(t *testing.T) (*testserver.Server, *testserver.Client) {
-	t.Helper()
-	t.Parallel()
-	server := testserver.Start(t)
-	return server, server.SignIn(t, "wren")
-}
-
 func getProject(t *testing.T, client *testserver.Client, projectID int64) api.Project {
 	t.Helper()
 	return testserver.Decode[api.Project](t, client.Get(t, fmt.Sprintf("/projects/%d", projectID)))

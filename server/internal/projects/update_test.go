@@ -12,7 +12,7 @@ import (
 )
 
 func TestUpdateSendsOnlyTheChangedField(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	projectIDs := map[string]int64{
 		"month-only date": monthOnlyID, "weaving": weavingID, "over-length notes": longNotesID, "over-length name": longNameID,
 	}
@@ -28,7 +28,7 @@ func TestUpdateSendsOnlyTheChangedField(t *testing.T) {
 }
 
 func TestUpdateClearsTheDateThePatternAndTheNotes(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	patchProject(t, client, getProject(t, client, socksID), fields{"startedAt": "", "patternId": 0, "notes": ""})
 
@@ -39,7 +39,7 @@ func TestUpdateClearsTheDateThePatternAndTheNotes(t *testing.T) {
 }
 
 func TestUpdateComparesANewDateWithTheSavedOne(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 	project := getProject(t, client, monthOnlyID)
 
 	require.Contains(t, *patchProject(t, client, project, fields{"completedAt": "2025-02-28"}).GetError(t).Fields, "completedAt")
@@ -47,7 +47,7 @@ func TestUpdateComparesANewDateWithTheSavedOne(t *testing.T) {
 }
 
 func TestUpdateAfterAWebsiteEditConflicts(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	base := getProject(t, client, socksID)
 	editOnWebsite(t, server, socksID, fields{"notes": "From the website"})
 
@@ -58,7 +58,7 @@ func TestUpdateAfterAWebsiteEditConflicts(t *testing.T) {
 }
 
 func TestOverwriteKeepsTheWebsitesOtherChanges(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	base := getProject(t, client, socksID)
 	editOnWebsite(t, server, socksID, fields{"notes": "From the website", "progress": 90})
 
@@ -69,7 +69,7 @@ func TestOverwriteKeepsTheWebsitesOtherChanges(t *testing.T) {
 }
 
 func TestRepeatOfACommittedUpdateDoesNotConflict(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	base := getProject(t, client, socksID)
 	server.Ravelry.InjectFault(fakeravelry.Fault{Route: updateRoute, CommitThenDisconnect: true})
 	require.Equal(t, http.StatusBadGateway, patchProject(t, client, base, fields{"progress": 70}).Status)
@@ -78,7 +78,7 @@ func TestRepeatOfACommittedUpdateDoesNotConflict(t *testing.T) {
 }
 
 func TestUpdateOfAnotherMembersProjectIsForbidden(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	actual := patchProject(t, server.SignIn(t, "newbie"), getProject(t, client, socksID), fields{"progress": 1})
 
@@ -86,7 +86,7 @@ func TestUpdateOfAnotherMembersProjectIsForbidden(t *testing.T) {
 }
 
 func TestUpdateReachesTheOwnersDeviceOnAnotherInstance(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	socket := server.StartInstance(t).NewClient(client.Session).OpenSocket(t)
 
 	patchProject(t, client, getProject(t, client, socksID), fields{"progress": 70})
@@ -95,7 +95,7 @@ func TestUpdateReachesTheOwnersDeviceOnAnotherInstance(t *testing.T) {
 }
 
 func TestUpdateDoesNotReachAnotherMember(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	otherClient := server.SignIn(t, "hoarder")
 	socket := otherClient.OpenSocket(t)
 	otherProject := getProject(t, otherClient, listProjects(t, otherClient)[0].ID)

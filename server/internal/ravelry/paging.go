@@ -25,6 +25,9 @@ type Paginator struct {
 	Results   Int `json:"results"`
 }
 
+// HasPageAfter reports whether the list continues after page.
+func (p Paginator) HasPageAfter(page int) bool { return page < int(max(p.LastPage, p.PageCount)) }
+
 // buildPageQuery returns the paging parameters and the parameters that are not empty.
 func buildPageQuery(page, pageSize int, parameters map[string]string) url.Values {
 	values := url.Values{"page": {strconv.Itoa(page)}, "page_size": {strconv.Itoa(pageSize)}}

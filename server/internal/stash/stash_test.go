@@ -13,13 +13,6 @@ import (
 	"woolwren/server/internal/testserver"
 )
 
-func startAs(t *testing.T, username string) (*testserver.Server, *testserver.Client) {
-	t.Helper()
-	t.Parallel()
-	server := testserver.Start(t)
-	return server, server.SignIn(t, username)
-}
-
 func getStashByID(t *testing.T, client *testserver.Client) map[int64]api.StashEntry {
 	t.Helper()
 	response := client.Get(t, "/stash")
@@ -33,7 +26,7 @@ func getStashByID(t *testing.T, client *testserver.Client) map[int64]api.StashEn
 }
 
 func TestStashEntryHasItsYarnAndQuantity(t *testing.T) {
-	_, client := startAs(t, "wren")
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := getStashByID(t, client)[7001]
 
@@ -46,7 +39,7 @@ func TestStashEntryHasItsYarnAndQuantity(t *testing.T) {
 }
 
 func TestStashExcludesUsedUpAndSoldYarn(t *testing.T) {
-	_, client := startAs(t, "wren")
+	_, client := testserver.StartSignedIn(t, "wren")
 	const forTradeID, usedUpID, soldID int64 = 7010, 7011, 7012
 
 	actual := getStashByID(t, client)
@@ -57,7 +50,7 @@ func TestStashExcludesUsedUpAndSoldYarn(t *testing.T) {
 }
 
 func TestUnknownStashValuesAreNull(t *testing.T) {
-	_, client := startAs(t, "wren")
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	entries := getStashByID(t, client)
 
@@ -69,19 +62,19 @@ func TestUnknownStashValuesAreNull(t *testing.T) {
 }
 
 func TestEmptyStashIsAnEmptyList(t *testing.T) {
-	_, client := startAs(t, "newbie")
+	_, client := testserver.StartSignedIn(t, "newbie")
 
 	assert.JSONEq(t, `{"items":[]}`, string(client.Get(t, "/stash").Body))
 }
 
 func TestLargeStashIsReturnedWhole(t *testing.T) {
-	_, client := startAs(t, "hoarder")
+	_, client := testserver.StartSignedIn(t, "hoarder")
 
 	assert.Len(t, getStashByID(t, client), 2000)
 }
 
 func TestStashFailsIfOnePageFails(t *testing.T) {
-	server, client := startAs(t, "hoarder")
+	server, client := testserver.StartSignedIn(t, "hoarder")
 	server.Ravelry.InjectFault(fakeravelry.Fault{
 		Route: "GET /people/{username}/stash/unified/list.json", Skip: 3, Count: 1, Status: http.StatusGatewayTimeout,
 	})
@@ -90,7 +83,7 @@ func TestStashFailsIfOnePageFails(t *testing.T) {
 }
 
 func TestStashDetailReportsTheUnallocatedRemainder(t *testing.T) {
-	_, client := startAs(t, "wren")
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	actual := testserver.Decode[api.StashDetail](t, client.Get(t, "/stash/7007"))
 
@@ -100,13 +93,13 @@ func TestStashDetailReportsTheUnallocatedRemainder(t *testing.T) {
 }
 
 func TestStashDetailOfAnotherMemberIsNotFound(t *testing.T) {
-	_, client := startAs(t, "newbie")
+	_, client := testserver.StartSignedIn(t, "newbie")
 
 	assert.Equal(t, http.StatusNotFound, client.Get(t, "/stash/7001").Status)
 }
 
 func TestStashDetailsOmitUsedUpAndUnknownEntries(t *testing.T) {
-	_, client := startAs(t, "wren")
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	response := client.Get(t, "/stash/details?id=7003&id=7011&id=999&id=7001")
 
@@ -118,7 +111,7 @@ func TestStashDetailsOmitUsedUpAndUnknownEntries(t *testing.T) {
 }
 
 func TestStashDetailsRefuseMoreThanTwentyIDs(t *testing.T) {
-	_, client := startAs(t, "wren")
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	assert.Equal(t, http.StatusBadRequest, client.Get(t, "/stash/details?"+strings.Repeat("id=7001&", 21)).Status)
 }

@@ -29,13 +29,6 @@ type receivedMail struct {
 	body       string
 }
 
-func startAsWren(t *testing.T, options ...testserver.Option) (*testserver.Server, *testserver.Client) {
-	t.Helper()
-	t.Parallel()
-	server := testserver.Start(t, options...)
-	return server, server.SignIn(t, "wren")
-}
-
 func submitWithKey(t *testing.T, client *testserver.Client, path string, keyNumber int, body any) testserver.Response {
 	t.Helper()
 	key := fmt.Sprintf("00000000-0000-4000-8000-%012d", keyNumber)
@@ -64,7 +57,7 @@ func waitForFailedAttempt(t *testing.T, server *testserver.Server) {
 }
 
 func TestReportIsMailedToTheOperatorWithThePost(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	submitReport(t, client, 1)
 
@@ -79,7 +72,7 @@ func TestReportIsMailedToTheOperatorWithThePost(t *testing.T) {
 }
 
 func TestRepeatedKeyStoresOneReport(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	for range 12 {
 		submitReport(t, client, 1)
@@ -89,7 +82,7 @@ func TestRepeatedKeyStoresOneReport(t *testing.T) {
 }
 
 func TestMailIsRetriedWhileSMTPIsDown(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	server.Mail.Stop()
 	submitReport(t, client, 1)
 	waitForFailedAttempt(t, server)
@@ -100,7 +93,7 @@ func TestMailIsRetriedWhileSMTPIsDown(t *testing.T) {
 }
 
 func TestUnsentMailSurvivesTheLossOfRedis(t *testing.T) {
-	server, client := startAsWren(t, testserver.WithEnv("JOB_RETRY_DELAY", "10m"))
+	server, client := testserver.StartSignedIn(t, "wren", testserver.WithEnv("JOB_RETRY_DELAY", "10m"))
 	server.Mail.Stop()
 	submitReport(t, client, 1)
 	waitForFailedAttempt(t, server)
@@ -114,7 +107,7 @@ func TestUnsentMailSurvivesTheLossOfRedis(t *testing.T) {
 }
 
 func TestReportsAreRateLimitedPerMember(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	for keyNumber := range 10 {
 		submitReport(t, client, keyNumber)
 	}
@@ -124,7 +117,7 @@ func TestReportsAreRateLimitedPerMember(t *testing.T) {
 }
 
 func TestInvalidReportsAreRefused(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	for expected, report := range map[api.ErrorCode]api.NewReport{
 		api.ErrorCodeInvalidRequest: {TopicID: 4001, PostNumber: 1, Reason: "spam\r\nBcc: other@woolwren.test"},
@@ -137,7 +130,7 @@ func TestInvalidReportsAreRefused(t *testing.T) {
 }
 
 func TestSupportRequestUsesTheMembersAddressAsReplyTo(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	submitWithKey(t, client, "/support-requests", 1, api.NewSupportRequest{Message: "靴下 🧦", Email: new("wren@woolwren.test")})
 
@@ -147,7 +140,7 @@ func TestSupportRequestUsesTheMembersAddressAsReplyTo(t *testing.T) {
 }
 
 func TestMembersTextCannotAlterAHeaderOrTheRecipient(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	text := "Hi\x00\r\nBcc: other@woolwren.test\r\n.\r\nRCPT TO:<other@woolwren.test>\r\n"
 
 	submitWithKey(t, client, "/support-requests", 1, api.NewSupportRequest{Message: text, AppVersion: text})
@@ -159,7 +152,7 @@ func TestMembersTextCannotAlterAHeaderOrTheRecipient(t *testing.T) {
 }
 
 func TestReplyToMustBeOnePlainAddress(t *testing.T) {
-	_, client := startAsWren(t)
+	_, client := testserver.StartSignedIn(t, "wren")
 
 	for _, email := range []string{
 		"wren", "a@woolwren.test, b@woolwren.test", "a@woolwren.test\r\nBcc: b@woolwren.test", "\"a\r\n b\"@woolwren.test",
@@ -170,7 +163,7 @@ func TestReplyToMustBeOnePlainAddress(t *testing.T) {
 }
 
 func TestSupportRequestsAreRateLimited(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 
 	for keyNumber := range 6 {
 		submitWithKey(t, client, "/support-requests", keyNumber, api.NewSupportRequest{Message: "Hi"})
@@ -180,7 +173,7 @@ func TestSupportRequestsAreRateLimited(t *testing.T) {
 }
 
 func TestErasureDeletesOnlyThatMembersMessages(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	submitReport(t, client, 1)
 	submitReport(t, server.SignIn(t, "hoarder"), 1)
 
@@ -190,7 +183,7 @@ func TestErasureDeletesOnlyThatMembersMessages(t *testing.T) {
 }
 
 func TestMessagesExpireAfterTheRetention(t *testing.T) {
-	server, client := startAsWren(t)
+	server, client := testserver.StartSignedIn(t, "wren")
 	submitReport(t, client, 1)
 	server.Clock.Advance(support.Retention + time.Minute)
 

@@ -11,6 +11,14 @@ import (
 	"woolwren/server/internal/httpapi/api"
 )
 
+// StartSignedIn marks t as parallel, and returns a new server and its client for username.
+func StartSignedIn(t *testing.T, username string, options ...Option) (*Server, *Client) {
+	t.Helper()
+	t.Parallel()
+	server := Start(t, options...)
+	return server, server.SignIn(t, username)
+}
+
 // SignIn runs the whole consent flow as username, a login in dev/seed.
 func (s *Server) SignIn(t testing.TB, username string) *Client {
 	t.Helper()

@@ -122,6 +122,7 @@ func Prepare(t testing.TB, redisURL string) *Server {
 		"JOB_RETRY_DELAY":        "10ms",
 		// No test may fail because the machine is slow.
 		"DATABASE_TIMEOUT": waitTimeout.String(),
+		"RAVELRY_TIMEOUT":  waitTimeout.String(),
 		"REDIS_TIMEOUT":    waitTimeout.String(),
 	}
 	return shared
