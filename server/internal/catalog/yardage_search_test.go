@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"woolwren/server/internal/httpapi/api"
+	"woolwren/server/internal/testserver"
 )
 
 func getLargestYards(pattern api.PatternSummary) *int {
@@ -68,8 +69,10 @@ func TestYardageSearchReturnsTwentyRowsAndNoTotal(t *testing.T) {
 	assert.Nil(t, actual.Total)
 }
 
+// It is not parallel, because loading three pages of patterns must fit in one request on a busy machine.
 func TestYardageSearchReadsAtMostThreeUpstreamPages(t *testing.T) {
-	server, client := startAsWren(t)
+	server := testserver.Start(t)
+	client := server.SignIn(t, "wren")
 
 	actual := searchPatterns(t, client, "yardage=dk:1&yardage=fingering:1&yardage=worsted:1&yardage=jumbo:5000")
 

@@ -74,7 +74,7 @@ func classifyError(err error) *apperror.Error {
 		return newPayloadTooLargeError(sizeErr.Limit)
 	}
 	if isStorageOutage(err) {
-		return &apperror.Error{Code: apperror.Unavailable, Message: "the server's storage is unreachable"}
+		return &apperror.Error{Code: apperror.Unavailable, Message: "a data store is unreachable or the request timed out"}
 	}
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok && pgErr.Code == pgerrcode.CharacterNotInRepertoire {
 		return &apperror.Error{Code: apperror.InvalidRequest, Message: "text must be UTF-8 without NUL characters"}

@@ -70,8 +70,8 @@ func TestEntryWithoutPatternIsKept(t *testing.T) {
 	assert.Nil(t, listEntries(t, client)[5].Pattern)
 }
 
+// It is not parallel, because loading 120 patterns must fit in one request on a busy machine.
 func TestQueueListsEveryPage(t *testing.T) {
-	t.Parallel()
 	_, client := startSignedIn(t, "hoarder")
 
 	assert.Len(t, listEntries(t, client), 120)
