@@ -1,3 +1,5 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
 import type { Post, Topic } from '@/domain/boards/topics';
 
 import { type Handlers, renderApp, type TestApp } from '../app';
@@ -52,6 +54,9 @@ export function createTopicStub(overrides: Partial<Topic> = {}): TopicStub {
   };
 }
 
-export function renderTopic(stub = createTopicStub()): Promise<TestApp> {
-  return renderApp({ route: ['Topic', { topicId: TOPIC_ID }], api: stub.handlers });
+/** Resolves when the list is at its opening post. */
+export async function renderTopic(stub = createTopicStub()): Promise<TestApp> {
+  const app = await renderApp({ route: ['Topic', { topicId: TOPIC_ID }], api: stub.handlers });
+  await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0));
+  return app;
 }
