@@ -11,6 +11,6 @@ test('a signed-in member stays signed in when the app starts offline', async ({
 
   await restartApp();
 
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Offline')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
 });
