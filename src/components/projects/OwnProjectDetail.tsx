@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import SquarePenIcon from 'lucide-react-native/icons/square-pen';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -41,6 +41,7 @@ export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): Rea
   const titleWidth = useContentWidth() - HEADER_CONTROLS_WIDTH;
   // The page repeats a name that the header may truncate.
   const isLongName = name.length * TITLE_CHARACTER_WIDTH * fontScale > titleWidth;
+  const isPastFirstFrame = useDeferredValue(true, false);
   const headerActions = query.data && (
     <>
       <ProjectFavoriteButton project={query.data} variant="plain" />
@@ -70,7 +71,7 @@ export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): Rea
                 {name}
               </AppText>
             )}
-            <ProjectSections project={project} />
+            {isPastFirstFrame && <ProjectSections project={project} />}
           </ScreenScrollView>
         )}
       </DataDetail>

@@ -17,6 +17,7 @@ import { FavoritesHeader } from '@/components/favorites/FavoritesHeader';
 import type { BundleSummary } from '@/domain/favorites/bundles';
 import { getFavoriteKey, type Favorite } from '@/domain/favorites/model';
 import { formatCount } from '@/domain/text';
+import { useFavoritePrefetch } from '@/hooks/favorites/useFavoritePrefetch';
 import { useFavoritesTab, type FavoritesTab } from '@/hooks/favorites/useFavoritesTab';
 import { FLOATING_BUTTON_CLEARANCE, useContentWidth, useHasLargeText } from '@/styles/layout';
 
@@ -41,6 +42,7 @@ function StorageCaption({ countText }: { countText: string }): ReactElement {
 
 function FavoriteList({ tab }: { tab: FavoritesTab }): ReactElement {
   const { favorites, filterKey } = tab;
+  const prefetchProps = useFavoritePrefetch();
   const listRef = useRef<FlashListRef<Favorite>>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
@@ -50,6 +52,7 @@ function FavoriteList({ tab }: { tab: FavoritesTab }): ReactElement {
       items={favorites}
       getKey={getFavoriteKey}
       renderItem={renderFavoriteRow}
+      {...prefetchProps}
       header={
         favorites.length > 0 && (
           <StorageCaption countText={formatCount(favorites.length, 'favorite')} />
