@@ -18,7 +18,7 @@ export function useQueue({ isSilent = false } = {}): UseQueryResult<QueueEntry[]
   });
 }
 
-export function refetchQueue(queryClient: QueryClient): void {
+function refetchQueue(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: QUEUE_QUERY_KEY });
 }
 
