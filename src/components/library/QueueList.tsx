@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ListOrderedIcon from 'lucide-react-native/icons/list-ordered';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useQueue } from '@/api/queue';
@@ -27,7 +27,12 @@ export function QueueList(): ReactElement {
   const [entryToRemove, setEntryToRemove] = useState<QueueEntry | null>(null);
   const [isReordering, setIsReordering] = useState(false);
   const entries = query.data ?? [];
-  const stashLimits = stash.query.data ? stash.limits : null;
+  const { limits, searchLimits } = stash;
+  const hasStash = stash.query.data !== undefined;
+  const stashLimits = useMemo(
+    () => (hasStash ? { limits, searchLimits } : null),
+    [hasStash, limits, searchLimits],
+  );
 
   const renderEntry = useCallback(
     (entry: QueueEntry, index: number) => (

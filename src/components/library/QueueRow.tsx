@@ -11,18 +11,17 @@ import { Photo } from '@/components/common/Photo';
 import { Touchable } from '@/components/common/Touchable';
 import { joinFacts, toProjectCraft } from '@/domain/patternText';
 import { getEntryName, type QueueEntry } from '@/domain/queue';
-import { getYardageLimit, type YardageLimits } from '@/domain/stashFit';
 import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 import { useOpenPattern } from '@/hooks/patterns/useOpenPattern';
 
-import { QueueFitBadge } from './QueueFitBadge';
+import { QueueFitBadge, type QueueStashLimits } from './QueueFitBadge';
 
 interface QueueRowProps {
   entry: QueueEntry;
   /** Starts at 1. */
   position: number;
   /** Null until the stash has loaded. */
-  stashLimits: YardageLimits | null;
+  stashLimits: QueueStashLimits | null;
   onOpenMenu: (entry: QueueEntry) => void;
 }
 
@@ -95,12 +94,7 @@ export const QueueRow = memo(function QueueRow({
       />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 border-t border-border pl-3 pr-1">
         <View className="shrink py-2">
-          {pattern && stashLimits && (
-            <QueueFitBadge
-              pattern={pattern}
-              stashYards={getYardageLimit(stashLimits, pattern.weight)}
-            />
-          )}
+          {pattern && stashLimits && <QueueFitBadge pattern={pattern} stashLimits={stashLimits} />}
         </View>
         <Button
           label="Cast on"

@@ -9,6 +9,7 @@ import { recordPdf } from '@/storage/pdfStore';
 import {
   createPatternDetail,
   createPatternSummary,
+  createStashDetail,
   createStashEntry,
 } from '../../../test/fixtures/catalog';
 import {
@@ -21,6 +22,7 @@ import {
 const MOVE_ROUTE = 'PUT /queue/{entryId}/position';
 const REMOVE_ROUTE = 'DELETE /queue/{entryId}';
 
+const STASH_ENTRY = createStashEntry({ totalYards: 600 });
 const SCARF = createQueueEntry({ notes: 'For Dad' });
 const BLANKET = createQueueEntry({
   id: 2,
@@ -35,7 +37,8 @@ async function openSegment(name: string, api: Handlers = {}) {
     route: ['Tabs', { screen: 'Projects' }],
     api: {
       'GET /queue': { items: [SCARF, BLANKET] },
-      'GET /stash': { items: [createStashEntry({ totalYards: 600 })] },
+      'GET /stash': { items: [STASH_ENTRY] },
+      'GET /stash/details': { items: [createStashDetail(STASH_ENTRY)] },
       'GET /library': {
         items: [createVolume(), createVolume({ id: 2, title: 'Mützen', patternId: null })],
       },
@@ -57,6 +60,12 @@ describe('the queue', () => {
     expect(await screen.findByText('In your stash')).toBeOnTheScreen();
     expect(screen.getByText('DK · 900 yd')).toBeOnTheScreen();
     expect(screen.getByText('300 yd short')).toBeOnTheScreen();
+  });
+
+  test('claims no shortfall before the allocations of the stash are known', async () => {
+    await openSegment('Queue', { 'GET /stash/details': NO_RESPONSE });
+
+    expect(await screen.findAllByText('Stash not checked yet')).toHaveLength(2);
   });
 
   test('shows a move before the server confirms it', async () => {
