@@ -36,7 +36,6 @@ type Queue struct {
 	redis     *redisstore.Client
 	keyring   *keyring.Keyring
 	logger    *slog.Logger
-	client    *asynq.Client
 	mux       *asynq.ServeMux
 	intervals map[string]time.Duration
 }
@@ -49,7 +48,6 @@ func NewQueue(config Config, redis *redisstore.Client, keys *keyring.Keyring, lo
 		redis:     redis,
 		keyring:   keys,
 		logger:    logger,
-		client:    asynq.NewClientFromRedisClient(redis.Client),
 		mux:       asynq.NewServeMux(),
 		intervals: map[string]time.Duration{},
 	}
@@ -76,7 +74,9 @@ func (q *Queue) Enqueue(ctx context.Context, jobType string, payload any, option
 		return err
 	}
 	task := asynq.NewTask(jobType, sealed, asynq.Queue(q.name), asynq.Timeout(defaultTimeout))
-	if _, err := q.client.EnqueueContext(ctx, task, options...); err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
+	// A Client registers its queue only once, and purgeArchive needs that entry after a Redis flush.
+	client := asynq.NewClientFromRedisClient(q.redis.Client)
+	if _, err := client.EnqueueContext(ctx, task, options...); err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 		return fmt.Errorf("enqueue %s: %w", jobType, err)
 	}
 	return nil

@@ -135,3 +135,18 @@ func TestAScheduledJobRunsRepeatedly(t *testing.T) {
 
 	testserver.WaitUntil(t, func() bool { return runCount.Load() >= 2 })
 }
+
+func TestTheArchiveIsPurgedAfterRedisLosesItsQueueList(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	enqueueJob(t, server, "before-flush", asynq.ProcessIn(time.Hour))
+	inspector := asynq.NewInspectorFromRedisClient(server.Redis.Client)
+	require.NoError(t, inspector.DeleteQueue(server.Redis.Key("jobs"), true))
+	enqueueJob(t, server, "after-flush", asynq.ProcessIn(time.Hour))
+	require.NoError(t, inspector.ArchiveTask(server.Redis.Key("jobs"), jobID))
+
+	require.NoError(t, server.App.Jobs().RunScheduledJob(t.Context(), "jobs:purge_archive"))
+
+	_, err := getStoredJob(server)
+	assert.ErrorIs(t, err, asynq.ErrTaskNotFound)
+}
