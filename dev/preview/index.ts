@@ -7,11 +7,9 @@ import { createElement } from 'react';
 import { App } from '@/App';
 
 import { overrideFontScale } from './fontScale';
-import { keepHiddenScreensLaidOut } from './hiddenScreens';
 import { createPreviewServices } from './services';
 
 async function startPreview(): Promise<void> {
-  keepHiddenScreensLaidOut();
   const services = await createPreviewServices();
   overrideFontScale();
   registerRootComponent(() => createElement(App, { services }));
