@@ -16,7 +16,6 @@ import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
 import { mergeClassNames } from '@/styles/mergeClassNames';
 
 import type { TabParamList } from './types';
-import { useTabPreloading } from './useTabPreloading';
 
 type TabName = keyof TabParamList;
 
@@ -66,8 +65,6 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  useTabPreloading(navigation);
-
   function selectTab(route: BottomTabBarProps['state']['routes'][number]): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
