@@ -1,9 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 
 import { App } from '@/App';
 import { createNativeServices } from '@/services/native';
+import { createRootComponent } from '@/services/native/createRootComponent';
 
-const services = createNativeServices();
-
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(createRootComponent(App, createNativeServices()));

@@ -1,11 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 import * as SecureStore from 'expo-secure-store';
-import { createElement } from 'react';
 
 import { App } from '@/App';
-import type { Services } from '@/services';
-import { createNativeServices } from '@/services/native';
+import { createNativeServices, type NativeServices } from '@/services/native';
+import { createRootComponent } from '@/services/native/createRootComponent';
 
 import { fakeAds } from '../fakes/ads';
 import { createFakeBilling, STORE_STATES, type StoreAccount } from '../fakes/billing';
@@ -25,10 +24,10 @@ void registerDevMenuItems(
   })),
 );
 
-const services: Services = {
+const services: NativeServices = {
   ...createNativeServices(),
   ads: fakeAds,
   billing: createFakeBilling(storeAccount),
 };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(createRootComponent(App, services));

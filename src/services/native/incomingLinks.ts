@@ -7,7 +7,12 @@ import { createLinkQueue } from '../linkQueue';
 /** expo-sharing opens the app with this URL after it has stored the shared payloads. */
 const SHARE_URL = 'woolwren://expo-sharing';
 
-export function createIncomingLinks(authReturnUri: string): IncomingLinks {
+export interface NativeIncomingLinks extends IncomingLinks {
+  /** Queues the URL that opened the app. Call it once per mount of the root component. */
+  readLaunchUrl(): Promise<void>;
+}
+
+export function createIncomingLinks(authReturnUri: string): NativeIncomingLinks {
   const queue = createLinkQueue();
 
   function receiveSharedPayloads(): void {
@@ -28,7 +33,9 @@ export function createIncomingLinks(authReturnUri: string): IncomingLinks {
   }
 
   Linking.addEventListener('url', (event) => receiveUrl(event.url));
-  void Linking.getInitialURL().then(receiveUrl);
 
-  return queue;
+  return {
+    subscribe: queue.subscribe,
+    readLaunchUrl: async () => receiveUrl(await Linking.getInitialURL()),
+  };
 }

@@ -11,7 +11,7 @@ import { downloadPdf } from './downloadPdf';
 import { files } from './files';
 import { haptics } from './haptics';
 import { imageEditor } from './imageEditor';
-import { createIncomingLinks } from './incomingLinks';
+import { createIncomingLinks, type NativeIncomingLinks } from './incomingLinks';
 import { keepAwake } from './keepAwake';
 import { PdfView } from './PdfView';
 import { pickDocument } from './pickDocument';
@@ -23,13 +23,17 @@ import { uploadFile } from './uploadFile';
 /** The server's ALLOWED_RETURN_URIS must list it. */
 const AUTH_RETURN_URI = 'woolwren://auth';
 
+export interface NativeServices extends Services {
+  incomingLinks: NativeIncomingLinks;
+}
+
 function readApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
   return apiUrl.replace(/\/+$/, '');
 }
 
-export function createNativeServices(): Services {
+export function createNativeServices(): NativeServices {
   // By default NetInfo polls a Google server on iOS. The app reads only `isConnected`.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 

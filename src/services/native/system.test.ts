@@ -1,13 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
-import { waitFor } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import * as ExpoHaptics from 'expo-haptics';
 import * as ExpoKeepAwake from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import * as ExpoSharing from 'expo-sharing';
 import * as WebBrowser from 'expo-web-browser';
+import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { createNativeServices } from '.';
+import { createRootComponent } from './createRootComponent';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
@@ -30,6 +32,10 @@ function collectLinks({ incomingLinks }) {
   const links = [];
   incomingLinks.subscribe((text) => links.push(text));
   return links;
+}
+
+function mountRoot(services) {
+  return render(createElement(createRootComponent(() => null, services)));
 }
 
 beforeEach(() => {
@@ -93,8 +99,21 @@ describe('browser', () => {
 describe('incoming links', () => {
   test('delivers the launch URL', async () => {
     Linking.getInitialURL.mockResolvedValue(PATTERN_URL);
+    const services = createNativeServices();
+    const actual = collectLinks(services);
 
-    const actual = collectLinks(createNativeServices());
+    mountRoot(services);
+
+    await waitFor(() => expect(actual).toEqual([PATTERN_URL]));
+  });
+
+  test('delivers the launch URL of a second Android activity in the same runtime', async () => {
+    const services = createNativeServices();
+    const actual = collectLinks(services);
+    mountRoot(services).unmount();
+    Linking.getInitialURL.mockResolvedValue(PATTERN_URL);
+
+    mountRoot(services);
 
     await waitFor(() => expect(actual).toEqual([PATTERN_URL]));
   });
