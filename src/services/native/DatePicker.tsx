@@ -78,6 +78,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
           <DateTimePicker
             mode="date"
             display="inline"
+            style={styles.calendar}
             value={date}
             {...parseRange(props)}
             onValueChange={(_event, selectedDate) => setDate(selectedDate)}
@@ -93,9 +94,12 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    padding: 8,
     backgroundColor: 'rgba(0, 0, 0, 0.4)',
   },
-  dialog: { flexGrow: 0, width: 320, borderRadius: 16 },
+  dialog: { flexGrow: 0, width: '100%', maxWidth: 360, borderRadius: 16 },
+  // The native view ignores a width: it takes the calendar's own, plus 10 points.
+  calendar: { alignSelf: 'center' },
   toolbar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: 8 },
   title: { flex: 1, textAlign: 'center', fontSize: 17, fontWeight: '600' },
 });
