@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { LocalImage } from './imageEditor';
 
+/** "undetermined" means that `requestPermission` is the next step, and "denied" the settings. */
 export type CameraPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface CameraViewHandle {

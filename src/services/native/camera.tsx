@@ -32,9 +32,22 @@ function Viewfinder({ facing, flash, onReady, onError, ref }: CameraViewProps): 
   );
 }
 
-export const camera: Camera = {
-  getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
-  openSettings,
-  View: Viewfinder,
-};
+export function createCamera(): Camera {
+  let isRequestRefused = false;
+
+  return {
+    // Android reports "denied" from the first prompt on: while that prompt is open, after an "Only
+    // this time" grant has expired, and after a reinstall has restored the app's preferences.
+    async getPermission() {
+      const { status, canAskAgain } = await ExpoCamera.getCameraPermissionsAsync();
+      return status === 'denied' && canAskAgain && !isRequestRefused ? 'undetermined' : status;
+    },
+    async requestPermission() {
+      const { status } = await ExpoCamera.requestCameraPermissionsAsync();
+      isRequestRefused = status === 'denied';
+      return status;
+    },
+    openSettings,
+    View: Viewfinder,
+  };
+}

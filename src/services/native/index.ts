@@ -4,7 +4,7 @@ import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import type { Services } from '../services';
 import { unavailableBilling } from './billing';
 import { createBrowser } from './browser';
-import { camera } from './camera';
+import { createCamera } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { downloadPdf } from './downloadPdf';
@@ -45,7 +45,7 @@ export function createNativeServices(): NativeServices {
     ads: null,
     billing: unavailableBilling,
     browser: createBrowser(AUTH_RETURN_URI),
-    camera,
+    camera: createCamera(),
     files,
     haptics,
     imageEditor,

@@ -6,7 +6,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 
-import { camera } from './camera';
+import { createCamera } from './camera';
 import { DatePicker } from './DatePicker';
 import { imageEditor } from './imageEditor';
 import { PdfView } from './PdfView';
@@ -19,7 +19,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: 'CameraView',
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -98,10 +98,36 @@ describe('image picker', () => {
 });
 
 describe('camera', () => {
+  let camera;
+
+  beforeEach(() => {
+    camera = createCamera();
+  });
+
   test('reports a denied permission', async () => {
     ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue({ status: 'denied' });
 
     expect(await camera.requestPermission()).toBe('denied');
+  });
+
+  test.each([
+    ['a grant', { status: 'granted', canAskAgain: true }, 'granted'],
+    ['an expired one-time grant', { status: 'denied', canAskAgain: true }, 'undetermined'],
+    ['a permanent denial', { status: 'denied', canAskAgain: false }, 'denied'],
+  ])('reads the permission after %s', async (_title, response, expected) => {
+    ExpoCamera.getCameraPermissionsAsync.mockResolvedValue(response);
+
+    expect(await camera.getPermission()).toBe(expected);
+  });
+
+  test('keeps reporting a refused request as denied', async () => {
+    const response = { status: 'denied', canAskAgain: true };
+    ExpoCamera.requestCameraPermissionsAsync.mockResolvedValue(response);
+    ExpoCamera.getCameraPermissionsAsync.mockResolvedValue(response);
+
+    await camera.requestPermission();
+
+    expect(await camera.getPermission()).toBe('denied');
   });
 
   test('returns the captured photo', async () => {
@@ -192,6 +218,16 @@ describe('date picker', () => {
     render(<DatePicker title="Finished" value="2026-03-08" minimumDate="2026-04-01" />);
 
     expect(getNativeProps().value).toEqual(new Date(2026, 3, 1));
+  });
+
+  test('reports a dismissal as cancelled', () => {
+    const onCancel = jest.fn();
+    render(<DatePicker title="Started" value="2026-03-08" onCancel={onCancel} />);
+
+    if (isAndroid) getNativeProps().onDismiss();
+    else fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
   });
 
   test.each([0, 23])('reports the local day of a selection at %i:30', (hour) => {
