@@ -7,11 +7,20 @@ import { test } from 'node:test';
 import { AndroidConfig, type AndroidManifest, type InfoPlist } from 'expo/config-plugins';
 
 interface IntrospectedConfig {
-  ios: { bundleIdentifier: string; supportsTablet: boolean };
+  ios: {
+    bundleIdentifier: string;
+    supportsTablet: boolean;
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: { NSPrivacyAccessedAPITypeReasons: string[] }[];
+    };
+  };
   android: { package: string };
   _internal: {
     pluginHistory: Record<string, unknown>;
-    modResults: { android: { manifest: AndroidManifest }; ios: { infoPlist: InfoPlist } };
+    modResults: {
+      android: { manifest: AndroidManifest };
+      ios: { infoPlist: InfoPlist; entitlements: Record<string, unknown> };
+    };
   };
 }
 
@@ -21,8 +30,9 @@ const config: IntrospectedConfig = JSON.parse(
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   }),
 );
-const { infoPlist } = config._internal.modResults.ios;
+const { infoPlist, entitlements } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android;
+const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
 const mainActivity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest);
 
 function listIntentData(action: string, attribute: string): string[] {
@@ -30,6 +40,24 @@ function listIntentData(action: string, attribute: string): string[] {
     .filter((filter) => filter.action?.some(({ $ }) => $['android:name'] === action))
     .flatMap((filter) => filter.data ?? [])
     .flatMap(({ $ }) => (($ ?? {}) as Record<string, string>)[`android:${attribute}`] ?? []);
+}
+
+/** Gradle merges these into the app's manifest. A library's Maven dependencies are not read. */
+function listLibraryPermissions(): string[] {
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  return Object.keys(dependencies)
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((path) => existsSync(path))
+    .flatMap((path) => readFileSync(path, 'utf8').match(/android\.permission\.\w+/g) ?? []);
+}
+
+function listMergedPermissions(): string[] {
+  const names = new Set(listLibraryPermissions());
+  for (const { $ } of manifest.manifest['uses-permission'] ?? []) {
+    if ($['tools:node'] === 'remove') names.delete($['android:name']);
+    else names.add($['android:name']);
+  }
+  return Array.from(names, (name) => name.replace('android.permission.', '')).sort();
 }
 
 test('both platforms have the same identifier', () => {
@@ -60,14 +88,20 @@ test('Android accepts shared text', () => {
 });
 
 test('iOS has an app group for the share extension', () => {
-  assert.equal(infoPlist.ExpoShareIntoAppGroupId, `group.${config.ios.bundleIdentifier}`);
+  const expected = `group.${config.ios.bundleIdentifier}`;
+  assert.equal(infoPlist.ExpoShareIntoAppGroupId, expected);
+  assert.deepEqual(entitlements['com.apple.security.application-groups'], [expected]);
 });
 
-test('Android requests only the permissions in use', () => {
-  const actual = (manifest.manifest['uses-permission'] ?? [])
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
-    .sort();
+test('the iOS privacy manifest declares the app group defaults that expo-sharing reads', () => {
+  const actual = config.ios.privacyManifests.NSPrivacyAccessedAPITypes.flatMap(
+    (apiType) => apiType.NSPrivacyAccessedAPITypeReasons,
+  );
+  assert.ok(actual.includes('1C8F.1'));
+});
+
+test('Android and its libraries request only the permissions in use', () => {
+  const actual = listMergedPermissions();
   assert.deepEqual(actual, ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'VIBRATE']);
 });
 
@@ -78,6 +112,26 @@ test('Android removes the microphone and storage permissions that libraries decl
   for (const name of ['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']) {
     assert.ok(actual.includes(`android.permission.${name}`), `${name} is not removed`);
   }
+});
+
+test('Android backups use the rules that exclude the secure store', () => {
+  assert.equal(application.$['android:fullBackupContent'], '@xml/secure_store_backup_rules');
+  assert.equal(
+    application.$['android:dataExtractionRules'],
+    '@xml/secure_store_data_extraction_rules',
+  );
+});
+
+test('Android delivers a link or the auth redirect to the running activity', () => {
+  assert.equal(mainActivity.$['android:launchMode'], 'singleTask');
+});
+
+test('Android predictive back is off, so JavaScript handles every back gesture', () => {
+  assert.equal(application.$['android:enableOnBackInvokedCallback'], 'false');
+});
+
+test('Android resizes for the keyboard, as react-native-keyboard-controller requires', () => {
+  assert.equal(mainActivity.$['android:windowSoftInputMode'], 'adjustResize');
 });
 
 test('iOS describes only the permissions in use', () => {
