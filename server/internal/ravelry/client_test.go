@@ -42,6 +42,10 @@ func respondWithStatus(status int) http.HandlerFunc {
 	}
 }
 
+func respondWithBody(body string) http.HandlerFunc {
+	return func(w http.ResponseWriter, _ *http.Request) { _, _ = io.WriteString(w, body) }
+}
+
 func dropConnection(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }
 
 func getResource(ctx context.Context, client *ravelry.Client) error {

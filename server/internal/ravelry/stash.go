@@ -67,7 +67,11 @@ func (c *Client) ListStash(ctx context.Context, token, username string, page, pa
 	if err := c.Get(ctx, token, path, buildPageQuery(page, pageSize, nil), &response); err != nil {
 		return StashPage{}, err
 	}
-	result := StashPage{IsLast: len(response.Rows) < pageSize || int(response.Paginator.LastPage) == page}
+	// The paginator can be absent. It takes precedence, because Ravelry may reduce pageSize.
+	result := StashPage{IsLast: len(response.Rows) < pageSize}
+	if response.Paginator.LastPage > 0 {
+		result.IsLast = !response.Paginator.HasPageAfter(page)
+	}
 	for _, row := range response.Rows {
 		if row.Entry != nil {
 			result.Entries = append(result.Entries, *row.Entry)
