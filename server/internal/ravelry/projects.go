@@ -2,6 +2,8 @@ package ravelry
 
 import (
 	"context"
+	"errors"
+	"net/http"
 	"net/url"
 	"slices"
 	"strconv"
@@ -115,14 +117,24 @@ func (c *Client) GetProjectByPermalink(ctx context.Context, token, username, per
 
 // CreateProject creates a project for the token's member.
 func (c *Client) CreateProject(ctx context.Context, token, username string, fields ProjectFields) (Project, error) {
-	var response projectResponse
-	err := c.Post(ctx, token, buildProjectPath(username, "create"), fields, &response)
-	return response.Project, err
+	return c.writeProject(ctx, token, buildProjectPath(username, "create"), fields)
 }
 
 // UpdateProject writes fields to a project of the token's member.
 func (c *Client) UpdateProject(ctx context.Context, token, username string, projectID int64, fields ProjectFields) (Project, error) {
+	return c.writeProject(ctx, token, buildProjectPath(username, strconv.FormatInt(projectID, 10)), fields)
+}
+
+// writeProject returns ErrOutcomeUnknown for a successful status without a project, because the
+// app discards its draft after a confirmed write.
+func (c *Client) writeProject(ctx context.Context, token, path string, fields ProjectFields) (Project, error) {
 	var response projectResponse
-	err := c.Post(ctx, token, buildProjectPath(username, strconv.FormatInt(projectID, 10)), fields, &response)
-	return response.Project, err
+	if err := c.Post(ctx, token, path, fields, &response); err != nil {
+		return Project{}, err
+	}
+	if response.Project.ID == 0 {
+		request := Request{Method: http.MethodPost, Path: path}
+		return Project{}, request.newTransportError(errors.New("the response has no project id"))
+	}
+	return response.Project, nil
 }
