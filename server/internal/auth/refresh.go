@@ -18,6 +18,8 @@ const (
 	// refreshLockLifetime bounds both the work under the lock and the wait after a crash.
 	refreshLockLifetime = 20 * time.Second
 	refreshPollInterval = 50 * time.Millisecond
+	// profileTimeout bounds how long the optional profile lookup delays a refresh.
+	profileTimeout = 2 * time.Second
 )
 
 // Refresh replaces both tokens. Ravelry accepts each refresh token once, so one caller across all
@@ -80,6 +82,7 @@ func (s *Service) redeemRefreshToken(ctx context.Context, current credentials, r
 	current.AccessToken = grant.AccessToken
 	current.RefreshToken = grant.RefreshToken
 	current.ExpiresAt = s.getExpiry(grant)
+	s.updateProfile(ctx, &current)
 	session, err := s.getCodec().issueSession(current)
 	if err != nil {
 		return Session{}, err
@@ -89,6 +92,19 @@ func (s *Service) redeemRefreshToken(ctx context.Context, current credentials, r
 		s.Logger.WarnContext(ctx, "storing the refresh result failed", "error", err)
 	}
 	return session, nil
+}
+
+// updateProfile follows a change of the username, by which Ravelry's paths address a member's
+// records. A failure keeps the previous values, because the refresh token is already spent.
+func (s *Service) updateProfile(ctx context.Context, current *credentials) {
+	ctx, cancel := context.WithTimeout(ctx, profileTimeout)
+	defer cancel()
+	user, err := s.Ravelry.GetCurrentUser(ctx, current.AccessToken)
+	if err != nil {
+		s.Logger.WarnContext(ctx, "reading the member's profile failed", "error", err)
+		return
+	}
+	current.Username, current.AvatarURL = string(user.Username), user.GetAvatarURL()
 }
 
 func (s *Service) storeRefreshResult(ctx context.Context, key string, session Session) error {

@@ -2,7 +2,9 @@ package auth_test
 
 import (
 	"context"
+	"fmt"
 	"net/http"
+	"net/http/httptest"
 	"strings"
 	"sync"
 	"testing"
@@ -56,6 +58,32 @@ func TestARefreshedSessionCanBeRefreshedAgain(t *testing.T) {
 	client.Session = testserver.Decode[api.Session](t, client.Refresh(t))
 
 	assert.Equal(t, http.StatusOK, client.Refresh(t).Status)
+}
+
+func TestRefreshAdoptsAChangedUsername(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	session := server.SignIn(t, "wren").Session
+	renamedProfile := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) {
+		_, _ = fmt.Fprintf(w, `{"user":{"id":%d,"username":"wrenknits"}}`, session.UserID)
+	}))
+	t.Cleanup(renamedProfile.Close)
+	instance := server.StartInstance(t, testserver.WithEnv("RAVELRY_API_URL", renamedProfile.URL))
+
+	actual := testserver.Decode[api.Session](t, instance.NewClient(session).Refresh(t))
+
+	assert.Equal(t, "wrenknits", actual.Username)
+}
+
+func TestRefreshKeepsTheUsernameIfTheProfileLookupFails(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	client := server.SignIn(t, "wren")
+	server.Ravelry.InjectFault(fakeravelry.Fault{Route: "GET /current_user.json", Status: 503})
+
+	actual := testserver.Decode[api.Session](t, client.Refresh(t))
+
+	assert.Equal(t, "wren", actual.Username)
 }
 
 func TestTenConcurrentRefreshesOnTwoInstancesCallRavelryOnce(t *testing.T) {
