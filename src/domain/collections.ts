@@ -12,7 +12,7 @@ export function removeDuplicates<Item>(
   });
 }
 
-/** Returns each string of `first`, then of `second`, once. */
-export function joinUnique(first: readonly string[], second: readonly string[]): string[] {
+/** Returns each item of `first`, then of `second`, once. */
+export function joinUnique<Item>(first: readonly Item[], second: readonly Item[]): Item[] {
   return Array.from(new Set([...first, ...second]));
 }

@@ -1,6 +1,8 @@
 // Crop geometry. The functions are worklets because gestures call them on the UI thread, so each
 // must be defined before its first caller.
 
+import { clamp } from './clamp';
+
 export interface Size {
   width: number;
   height: number;
@@ -25,11 +27,6 @@ export interface ViewTransform extends Point {
 const MIN_CROP_FRACTION = 0.1;
 /** How far from an edge of the frame a touch grabs it, in points. */
 const HANDLE_REACH = 28;
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 function getMinEdge(image: Size): number {
   'worklet';

@@ -1,6 +1,7 @@
 // Geometry of the square frame that holds one PDF page while the row guide is shown. The functions
 // are worklets because gestures call them on the UI thread, so each precedes its first caller.
 
+import { clamp } from './clamp';
 import type { Point, Size } from './crop';
 
 /** The top left corner and the side length of the frame, in viewport points. */
@@ -14,11 +15,6 @@ const MAX_ZOOM = 5;
 /** The distance that `revealOffset` keeps to the top and bottom of the viewport. */
 const REVEAL_MARGIN = 40;
 
-function clampNumber(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 export function getInitialSide(viewport: Size): number {
   'worklet';
   return viewport.width * INITIAL_ZOOM;
@@ -29,8 +25,8 @@ export function clampFrame({ x, y, side }: PageFrame, viewport: Size): PageFrame
   'worklet';
   const freeWidth = viewport.width - side;
   return {
-    x: freeWidth > 0 ? freeWidth / 2 : clampNumber(x, freeWidth, 0),
-    y: clampNumber(y, Math.min(viewport.height - side, 0), 0),
+    x: freeWidth > 0 ? freeWidth / 2 : clamp(x, freeWidth, 0),
+    y: clamp(y, Math.min(viewport.height - side, 0), 0),
     side,
   };
 }
@@ -50,7 +46,7 @@ export function zoomFrame(
 ): PageFrame {
   'worklet';
   const minSide = Math.min(viewport.width, viewport.height);
-  const side = clampNumber(frame.side * factor, minSide, viewport.width * MAX_ZOOM);
+  const side = clamp(frame.side * factor, minSide, viewport.width * MAX_ZOOM);
   const ratio = side / frame.side;
   const x = focus.x - (focus.x - frame.x) * ratio;
   const y = focus.y - (focus.y - frame.y) * ratio;
@@ -67,6 +63,6 @@ export function toViewportY(frame: PageFrame, offset: number): number {
 export function revealOffset(frame: PageFrame, offset: number, viewport: Size): PageFrame {
   'worklet';
   const currentY = toViewportY(frame, offset);
-  const targetY = clampNumber(currentY, REVEAL_MARGIN, viewport.height - REVEAL_MARGIN);
+  const targetY = clamp(currentY, REVEAL_MARGIN, viewport.height - REVEAL_MARGIN);
   return clampFrame({ ...frame, y: frame.y + targetY - currentY }, viewport);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { clamp } from './clamp';
 import type { SavedPdf } from './pdfs';
 
 export const readingPositionSchema = z.object({
@@ -26,7 +27,7 @@ export const INITIAL_POSITION: ReadingPosition = {
 export const GUIDE_STEP = 1 / 60;
 
 export function stepGuideOffset(guideOffset: number, direction: -1 | 1): number {
-  return Math.min(Math.max(guideOffset + direction * GUIDE_STEP, 0), 1);
+  return clamp(guideOffset + direction * GUIDE_STEP, 0, 1);
 }
 
 export function getPositionKey(fileId: string, projectId: number | undefined): string {

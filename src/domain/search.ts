@@ -1,12 +1,12 @@
 import { removeDuplicates } from './collections';
-import { countCharacters } from './text';
+import { collapseWhitespace, countCharacters } from './text';
 
 /** The server's limit for the `query` parameter. */
 export const MAX_QUERY_LENGTH = 200;
 export const MAX_RECENT_SEARCH_COUNT = 8;
 
 export function normalizeQuery(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return collapseWhitespace(text);
 }
 
 export function isQueryTooLong(query: string): boolean {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { joinUnique } from '@/domain/collections';
 import { savedPdfSchema, type SavedPdf } from '@/domain/pdfs';
 import type { Files } from '@/services/files';
 
@@ -21,7 +22,7 @@ export function getPdfPath(userId: number, fileId: string): string {
 export function recordPdf(userId: number, pdf: SavedPdf): void {
   usePdfStore.updateAccount(userId, ({ pdfs }) => {
     const previousPatternIds = pdfs.find(({ id }) => id === pdf.id)?.patternIds ?? [];
-    const patternIds = Array.from(new Set([...previousPatternIds, ...pdf.patternIds]));
+    const patternIds = joinUnique(previousPatternIds, pdf.patternIds);
     return { pdfs: [{ ...pdf, patternIds }, ...pdfs.filter(({ id }) => id !== pdf.id)] };
   });
 }

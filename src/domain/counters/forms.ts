@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parseWholeNumber } from '../parseWholeNumber';
-import { countCharacters } from '../text';
+import { collapseWhitespace, countCharacters } from '../text';
 import { MAX_ROW } from './model';
 import type { Schedule } from './reminders';
 
@@ -11,7 +11,7 @@ export const MAX_REMINDER_LENGTH = 120;
 function createTextSchema(maxLength: number, emptyMessage: string): z.ZodType<string, string> {
   return z
     .string()
-    .transform((text) => text.replace(/\s+/g, ' ').trim())
+    .transform(collapseWhitespace)
     .refine((text) => text !== '', emptyMessage)
     .refine((text) => countCharacters(text) <= maxLength, `Use at most ${maxLength} characters.`);
 }

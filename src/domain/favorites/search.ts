@@ -1,16 +1,11 @@
+import { memoizeByIdentity } from '../memoize';
 import { normalizeForSearch, splitSearchWords } from '../textSearch';
 import type { Collection, Favorite } from './model';
 
-const searchTextCache = new WeakMap<Favorite, string>();
-
-function getSearchText(favorite: Favorite): string {
-  const { title, creatorName = '', ownerUsername = '', note, tags } = favorite;
-  const text =
-    searchTextCache.get(favorite) ??
-    normalizeForSearch([title, creatorName, ownerUsername, note, ...tags].join(' '));
-  searchTextCache.set(favorite, text);
-  return text;
-}
+const getSearchText = memoizeByIdentity(
+  ({ title, creatorName = '', ownerUsername = '', note, tags }: Favorite) =>
+    normalizeForSearch([title, creatorName, ownerUsername, note, ...tags].join(' ')),
+);
 
 /** Returns the favorites, newest first. */
 export function sortFavorites(favorites: Collection['favorites']): Favorite[] {
