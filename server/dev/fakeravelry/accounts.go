@@ -16,10 +16,9 @@ type account struct {
 }
 
 type volume struct {
-	isPurchased bool
-	id          int
-	pattern     *pattern
-	createdAt   time.Time
+	id        int
+	pattern   *pattern
+	createdAt time.Time
 }
 
 type queueEntry struct {
@@ -54,7 +53,7 @@ func (s *Server) seedAccount(member *user) *account {
 		seeded.favoritePatterns = s.catalog.patterns
 	}
 	for index, p := range owned {
-		seeded.volumes = append(seeded.volumes, &volume{id: member.ID*1000 + index + 1, pattern: p, isPurchased: true, createdAt: seedTime.AddDate(0, 0, -9*index)})
+		seeded.volumes = append(seeded.volumes, &volume{id: member.ID*1000 + index + 1, pattern: p, createdAt: seedTime.AddDate(0, 0, -9*index)})
 	}
 	for index, p := range queued {
 		seeded.queue = append(seeded.queue, &queueEntry{id: member.ID*1000 + index + 501, pattern: p, name: p.Name, createdAt: seedTime.AddDate(0, 0, -index)})

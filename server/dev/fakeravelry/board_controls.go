@@ -15,9 +15,6 @@ func (s *Server) registerBoardControls() {
 	handleControl(s, "add-post", func(input NewPost) (any, error) {
 		return object{}, s.addPost(input)
 	})
-	handleControl(s, "lock-topic", func(input struct{ TopicID int }) (any, error) {
-		return object{}, s.changeTopic(input.TopicID, lockTopic)
-	})
 }
 
 // AddPost appends a post to a topic.
@@ -35,7 +32,7 @@ func (s *Server) LockTopic(t testing.TB, topicID int) {
 	t.Helper()
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	if err := s.changeTopic(topicID, lockTopic); err != nil {
+	if err := s.changeTopic(topicID, func(locked *topic) { locked.isLocked = true }); err != nil {
 		t.Fatal(err)
 	}
 }
@@ -45,8 +42,6 @@ func (s *Server) addPost(input NewPost) error {
 		s.appendPost(t, s.findAuthor(s.boards(), input.Username), input.Body)
 	})
 }
-
-func lockTopic(t *topic) { t.isLocked = true }
 
 func (s *Server) changeTopic(topicID int, change func(*topic)) error {
 	t := s.boards().topicsByID[topicID]

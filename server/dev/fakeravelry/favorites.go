@@ -64,12 +64,6 @@ func (s *Server) getBookmarks(member *user) []*bookmark {
 
 func (s *Server) registerFavoriteRoutes() {
 	s.handleFavorites("GET /people/{username}/favorites/list.json", listFavorites)
-	s.handleFavorites("GET /people/{username}/favorites/{id}.json", func(c *call, bookmarks []*bookmark) http.Handler {
-		return respondRecord("bookmark", findItem(bookmarks, func(b *bookmark) bool { return b.id == c.getPathInt("id") }), func(b *bookmark) object {
-			containing := filterSlice(listBundles(c.user, bookmarks), func(group *bundle) bool { return slices.Contains(group.bookmarks, b) })
-			return mergeObjects(renderBookmark(b), object{"bundles": mapSlice(containing, s.renderBundleRow)})
-		})
-	})
 	s.handleFavorites("GET /people/{username}/bundles/list.json", func(c *call, bookmarks []*bookmark) http.Handler {
 		bundles := filterSlice(listBundles(c.user, bookmarks), func(group *bundle) bool { return matchesQuery(group.name, c.FormValue("query")) })
 		return respondList(c, "bundles", bundles, 25, s.renderBundleRow)

@@ -3,7 +3,6 @@ package fakeravelry
 import (
 	"cmp"
 	"net/http"
-	"slices"
 	"time"
 )
 
@@ -23,7 +22,6 @@ func (s *Server) registerLibraryRoutes() {
 	s.handleAPI("GET /volumes/{id}.json", func(c *call) http.Handler {
 		return respondRecord("volume", findItem(s.getAccount(c.user).volumes, func(v *volume) bool { return v.id == c.getPathInt("id") }), s.renderVolume)
 	})
-	s.handleAPI("POST /volumes/create.json", s.createVolume)
 	s.handleAPI("POST /product_attachments/{id}/generate_download_link.json", s.generateDownloadLink)
 }
 
@@ -51,19 +49,6 @@ func (s *Server) searchLibrary(c *call, a *account) http.Handler {
 	return respondList(c, "volumes", volumes, 100, s.renderVolumeRow)
 }
 
-func (s *Server) createVolume(c *call) http.Handler {
-	fields, err := c.decodeFields()
-	p := s.catalog.patternsByID[convertToInt(fields["pattern_id"])]
-	if err != nil || p == nil {
-		return respondStatus(http.StatusBadRequest)
-	}
-	a := s.getAccount(c.user)
-	if a.findVolume(p) == nil {
-		a.volumes = slices.Insert(a.volumes, 0, &volume{id: s.allocateID(), pattern: p, createdAt: s.now()})
-	}
-	return respondRecord("volume", a.findVolume(p), s.renderVolume)
-}
-
 func (s *Server) generateDownloadLink(c *call) http.Handler {
 	file := s.catalog.findAttachment(c.getPathInt("id"))
 	if file == nil {
@@ -83,9 +68,8 @@ func (s *Server) generateDownloadLink(c *call) http.Handler {
 	}})
 }
 
-// hasDownloads is false for a paid pattern that the member listed without buying it.
 func (v *volume) hasDownloads() bool {
-	return v.pattern.PDF == pdfFree || (v.pattern.PDF == pdfPaid && v.isPurchased)
+	return v.pattern.hasRavelryPDF()
 }
 
 // findCoverURL returns JSON null if photos is empty.

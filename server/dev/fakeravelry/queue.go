@@ -10,8 +10,6 @@ import (
 func (s *Server) registerQueueRoutes() {
 	s.handleAPI("GET /people/{username}/queue/list.json", s.withOwnAccount(s.listQueue))
 	s.handleAPI("POST /people/{username}/queue/create.json", s.withOwnAccount(s.createQueueEntry))
-	s.handleQueueEntry("GET /people/{username}/queue/{id}.json", func(*account, *queueEntry, object) {})
-	s.handleQueueEntry("POST /people/{username}/queue/{id}/update.json", (*account).updateQueueEntry)
 	s.handleQueueEntry("POST /people/{username}/queue/{id}/reposition.json", func(a *account, entry *queueEntry, fields object) {
 		a.moveQueueEntry(entry, convertToInt(fields["insert_at"]))
 	})
@@ -51,15 +49,7 @@ func (s *Server) createQueueEntry(c *call, a *account) http.Handler {
 	}
 	entry := &queueEntry{id: s.allocateID(), pattern: p, name: p.Name, createdAt: s.now()}
 	a.queue = append(a.queue, entry)
-	a.updateQueueEntry(entry, fields)
 	return respondJSON(object{"queued_project": s.renderQueueEntry(a, entry)})
-}
-
-func (a *account) updateQueueEntry(entry *queueEntry, fields object) {
-	if notes, isSet := fields["notes"].(string); isSet {
-		entry.notes = notes
-	}
-	a.moveQueueEntry(entry, convertToInt(fields["sort_order"]))
 }
 
 // moveQueueEntry gives entry the 1-based position. A position below 1 changes nothing.

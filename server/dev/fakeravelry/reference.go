@@ -80,22 +80,6 @@ func (s *Server) registerReferenceRoutes() {
 	s.handleAPI("GET /pattern_categories/list.json", func(*call) http.Handler {
 		return respondJSON(object{"pattern_categories": renderCategoryTree(s.catalog.Categories)})
 	})
-	s.handleAPI("GET /yarn_weights.json", func(*call) http.Handler {
-		current := filterSlice(s.catalog.Weights, func(weight *yarnWeight) bool { return !strings.Contains(weight.Name, "/") })
-		return respondJSON(object{"yarn_weights": mapSlice(current, renderWeight)})
-	})
-	s.handleAPI("GET /needles/sizes.json", func(*call) http.Handler {
-		return respondJSON(object{"needle_sizes": mapSlice(s.catalog.Needles, renderNeedleListRow)})
-	})
-	s.handleAPI("GET /languages/list.json", func(*call) http.Handler {
-		return respondJSON(object{"languages": mapSlice(slices.Sorted(maps.Keys(s.catalog.Languages)), s.renderLanguage)})
-	})
-	s.handleAPI("GET /fiber_categories.json", func(*call) http.Handler {
-		return respondJSON(object{"fiber_categories": mapSlice(fiberValues, func(fiber string) object {
-			name := strings.ToUpper(fiber[:1]) + fiber[1:]
-			return object{"id": slices.Index(fiberValues, fiber) + 1, "name": name, "short_name": name, "permalink": fiber, "children": []object{}}
-		})})
-	})
 }
 
 func renderCategoryTree(node *category) object {
@@ -129,10 +113,6 @@ func formatMillimeters(metric float64) string {
 	return strings.TrimSuffix(fmt.Sprintf("%.2f", metric), "0")
 }
 
-func renderNeedleListRow(needle needleSize) object {
-	return object{"id": int(needle.Metric * 4), "metric": needle.Metric, "us": nullIfZero(needle.US), "hook": nullIfZero(needle.Hook)}
-}
-
 func renderNeedle(needle needleSize, isHook bool) object {
 	name := formatMillimeters(needle.Metric) + " mm"
 	if isHook && needle.Hook != "" {
@@ -140,9 +120,10 @@ func renderNeedle(needle needleSize, isHook bool) object {
 	} else if !isHook && needle.US != "" {
 		name = "US " + needle.US + "  - " + name
 	}
-	return mergeObjects(renderNeedleListRow(needle), object{
+	return object{
+		"id": int(needle.Metric * 4), "metric": needle.Metric, "hook": nullIfZero(needle.Hook),
 		"us": nullIfZero(needle.US + " "), "us_steel": nil, "crochet": isHook, "knitting": !isHook, "name": name, "pretty_metric": fmt.Sprint(needle.Metric),
-	})
+	}
 }
 
 func (s *Server) renderLanguage(code string) object {
