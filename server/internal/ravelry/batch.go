@@ -3,7 +3,6 @@ package ravelry
 import (
 	"context"
 	"errors"
-	"fmt"
 	"maps"
 	"net/url"
 	"slices"
@@ -59,13 +58,4 @@ func getChunk[T any](ctx context.Context, c *Client, token, resource string, ids
 	}
 	middle := len(ids) / 2
 	return getChunks[T](ctx, c, token, resource, [][]int64{ids[:middle], ids[middle:]})
-}
-
-// checkPermalink returns ErrNotFound if Ravelry read the requested permalink as something else:
-// digits as an id, or a word such as "search" as another endpoint.
-func checkPermalink(requested string, returned Text) error {
-	if !strings.EqualFold(requested, string(returned)) {
-		return fmt.Errorf("requested permalink %q, received %q: %w", requested, returned, ErrNotFound)
-	}
-	return nil
 }

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"strings"
 )
 
 // Unverified: ravel.me answers a GET without credentials with one redirect to the record's page,
@@ -38,4 +39,13 @@ func (c *Client) GetShortLinkTarget(ctx context.Context, username, code string) 
 		return "", &Error{Kind: ErrNotFound, Operation: request.describe(), Status: response.StatusCode}
 	}
 	return location.String(), nil
+}
+
+// checkPermalink returns ErrNotFound if Ravelry read the requested permalink as something else:
+// digits as an id, or a word such as "search" as another endpoint.
+func checkPermalink(requested string, returned Text) error {
+	if !strings.EqualFold(requested, string(returned)) {
+		return fmt.Errorf("requested permalink %q, received %q: %w", requested, returned, ErrNotFound)
+	}
+	return nil
 }

@@ -10,7 +10,6 @@ import (
 // Photo lists the renditions of one photo.
 type Photo struct {
 	ID           Int  `json:"id"`
-	SortOrder    Int  `json:"sort_order"`
 	Caption      Text `json:"caption"`
 	SquareURL    Text `json:"square_url"`
 	ThumbnailURL Text `json:"thumbnail_url"`
