@@ -88,6 +88,14 @@ describe('findLink', () => {
     expect(findLink(`From https://shop.example/wool for ${PATTERN_URL}`).url).toBe(PATTERN_URL);
   });
 
+  test.each([
+    `[${PATTERN_URL}](${PATTERN_URL})`,
+    `${PATTERN_URL}—so cozy`,
+    `${PATTERN_URL}’s chart is wrong`,
+  ])('ends the URL at the adjoining text in %s', (text) => {
+    expect(findLink(text).url).toBe(PATTERN_URL);
+  });
+
   test('keeps a closing parenthesis that belongs to the URL', () => {
     const expected = 'https://wiki.example/Gauge_(knitting)';
     expect(findLink(`See ${expected}.`).url).toBe(expected);

@@ -25,7 +25,8 @@ const SHORT_HOST_PATTERN = /^(?:www\.)?ravel\.me(?::80|:443)?$/i;
 const SEGMENT_PATTERN = /^[\p{L}\p{N}_-][\p{L}\p{N}_.-]{0,199}$/u;
 const POSITIVE_INTEGER_PATTERN = /^[1-9]\d{0,9}$/;
 
-const WORD_SEPARATOR_PATTERN = /[\s<>"“”«»、。「」（）！，]+/;
+// "](" separates the label of a Markdown link, which can be a URL too, from its address.
+const WORD_SEPARATOR_PATTERN = /[\s<>"“”‘’—«»、。「」（）！，]+|\]\(/;
 const SCHEME_PATTERN = /(?:https?|woolwren):\/\//i;
 const LEADING_PUNCTUATION_PATTERN = /^[^\p{L}\p{N}]+/u;
 const TRAILING_PUNCTUATION_PATTERN = /[^\p{L}\p{N}/=_-]+$/u;
