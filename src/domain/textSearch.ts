@@ -1,9 +1,26 @@
+/** What a member types for the characters that NFKD does not decompose. */
+const ASCII_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const REPLACED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(ASCII_REPLACEMENTS).join('')}]`, 'g');
+
 export function normalizeForSearch(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(REPLACED_CHARACTER_PATTERN, (character) => ASCII_REPLACEMENTS[character] ?? character);
 }
 
 export function splitSearchWords(searchText: string): string[] {
