@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/api/client';
 
+import { parseWholeNumber } from './parseWholeNumber';
+
 const BYTES_PER_KILOBYTE = 1000;
 const SIZE_UNITS = ['KB', 'MB', 'GB'] as const;
 
@@ -80,7 +82,6 @@ export function formatFileSize(sizeBytes: number): string {
 
 /** Returns null unless `text` is a page number from 1 to `pageCount`. */
 export function parsePageNumber(text: string, pageCount: number): number | null {
-  const digits = text.normalize('NFKC').trim();
-  const pageNumber = Number(digits);
-  return /^\d+$/.test(digits) && pageNumber >= 1 && pageNumber <= pageCount ? pageNumber : null;
+  const pageNumber = parseWholeNumber(text);
+  return pageNumber !== null && pageNumber >= 1 && pageNumber <= pageCount ? pageNumber : null;
 }
