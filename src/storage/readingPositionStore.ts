@@ -22,11 +22,13 @@ export const useReadingPositionStore = createAccountStore<{ positions: ReadingPo
     summarizeCount(Object.keys(positions).length, 'PDF reading position'),
 });
 
+/**
+ * Ignores a result that breaks the schema, such as page 0 from the native view of a damaged file.
+ * Stored, it would quarantine every position at the next launch.
+ */
 export function updateReadingPosition(key: string, changes: Partial<ReadingPosition>): void {
-  useReadingPositionStore.setState(({ positions }) => ({
-    positions: {
-      ...positions,
-      [key]: { ...(positions[key] ?? INITIAL_POSITION), ...changes, updatedAt: Date.now() },
-    },
-  }));
+  const { positions } = useReadingPositionStore.getState();
+  const position = { ...(positions[key] ?? INITIAL_POSITION), ...changes, updatedAt: Date.now() };
+  if (!readingPositionSchema.safeParse(position).success) return;
+  useReadingPositionStore.setState({ positions: { ...positions, [key]: position } });
 }
