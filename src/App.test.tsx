@@ -1,7 +1,8 @@
+import { createTestSession, failWith, NO_RESPONSE, OTHER_MEMBER, renderApp } from '../test/app';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createTestSession, failWith, NO_RESPONSE, OTHER_MEMBER, renderApp } from '../test/app';
 import { SocketStub } from '../test/app/socketStub';
 
 jest.mock('@/navigation/appAreas', () => ({

@@ -1,6 +1,9 @@
+// The library's own cleanup yields to timers while the app is still mounted and outside `act`.
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { useConnectionStore } from '@/api/connection';
@@ -59,7 +62,7 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   abortPendingRequests();
 });

@@ -1,4 +1,4 @@
-// Registers the module mocks, so it must precede every import of app code.
+// Registers the module mocks and the cleanup, so a test imports this module before any other.
 import './environment';
 
 export { CONNECTION_FAILURE, failWith, NO_RESPONSE, type Handlers } from './apiStub';

@@ -1,8 +1,8 @@
+import { CONNECTION_FAILURE, failWith, NO_RESPONSE, renderApp } from '../../../test/app';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import Toast from 'react-native-toast-message';
-
-import { CONNECTION_FAILURE, failWith, NO_RESPONSE, renderApp } from '../../../test/app';
 
 jest.mock('@/navigation/appAreas', () => ({
   APP_AREAS: [require('../../../test/app/sampleArea').sampleArea],

@@ -1,6 +1,7 @@
+import { failWith, NO_RESPONSE, renderApp } from '../../../test/app';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { failWith, NO_RESPONSE, renderApp } from '../../../test/app';
 import { createTopicStub, renderTopic, TOPIC_ID } from '../../../test/boards/topicStub';
 
 import { activateAccount } from '@/storage/createStore';

@@ -1,5 +1,3 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import {
   CONNECTION_FAILURE,
   createTestSession,
@@ -7,6 +5,9 @@ import {
   NO_RESPONSE,
   OTHER_MEMBER,
 } from '../../../test/app';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import {
   CREATE_POST_ROUTE,
   createTopicStub,

@@ -1,6 +1,7 @@
+import { CONNECTION_FAILURE, createTestSession, OTHER_MEMBER, renderApp } from '../../../test/app';
+
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { CONNECTION_FAILURE, createTestSession, OTHER_MEMBER, renderApp } from '../../../test/app';
 import { createPatternPage, createPatternSummary } from '../../../test/fixtures/catalog';
 import {
   createCollection,

@@ -1,6 +1,7 @@
+import { failWith, NO_RESPONSE, renderApp } from '../../../test/app';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { failWith, NO_RESPONSE, renderApp } from '../../../test/app';
 import { navigationRef } from '@/navigation/navigationRef';
 
 const SITE = 'https://www.ravelry.com';

@@ -1,6 +1,7 @@
+import { failWith, NO_RESPONSE, renderApp } from '../../../test/app';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { failWith, NO_RESPONSE, renderApp } from '../../../test/app';
 import {
   createPatternDetail,
   createPatternPage,

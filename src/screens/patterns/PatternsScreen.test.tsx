@@ -1,6 +1,7 @@
+import { NO_RESPONSE, renderApp } from '../../../test/app';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { NO_RESPONSE, renderApp } from '../../../test/app';
 import {
   createPatternDetail,
   createPatternPage,

@@ -1,6 +1,7 @@
+import { CONNECTION_FAILURE, failWith, NO_RESPONSE, renderApp } from '../../../test/app';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { CONNECTION_FAILURE, failWith, NO_RESPONSE, renderApp } from '../../../test/app';
 import { fillField, pressButton } from '../../../test/app/interactions';
 import { createProject } from '../../../test/fixtures/projects';
 

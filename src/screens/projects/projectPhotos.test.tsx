@@ -1,5 +1,3 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import {
   createTestSession,
   failWith,
@@ -8,6 +6,9 @@ import {
   renderApp,
   WREN,
 } from '../../../test/app';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { pressButton } from '../../../test/app/interactions';
 import { createProject } from '../../../test/fixtures/projects';
 import { createTestServices, TEST_PHOTO } from '../../../test/services';

@@ -1,6 +1,7 @@
+import { failWith, renderApp } from '../../../test/app';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { failWith, renderApp } from '../../../test/app';
 import { pressButton } from '../../../test/app/interactions';
 import { createProject } from '../../../test/fixtures/projects';
 

@@ -1,6 +1,3 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'expo-image';
-
 import {
   CONNECTION_FAILURE,
   createTestSession,
@@ -9,6 +6,10 @@ import {
   renderApp,
   WREN,
 } from '../../../test/app';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
 import { createTestBilling, fakeAds } from '../../../test/services';
 
 import { getAccountDirectory } from '@/storage/accountFiles';

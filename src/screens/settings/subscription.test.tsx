@@ -1,7 +1,8 @@
+import { renderApp, WREN } from '../../../test/app';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { renderApp, WREN } from '../../../test/app';
 import { createTopicStub, TOPIC_ID } from '../../../test/boards/topicStub';
 import { createSavedPdf } from '../../../test/fixtures/library';
 import { createTestBilling, fakeAds } from '../../../test/services';

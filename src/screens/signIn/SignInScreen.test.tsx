@@ -1,7 +1,7 @@
+import { CONNECTION_FAILURE, failWith, renderApp } from '../../../test/app';
+
 import { screen } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
-
-import { CONNECTION_FAILURE, failWith, renderApp } from '../../../test/app';
 
 const CONSENT = { authorizationUrl: 'https://ravelry.test/auth', state: 'state-1' };
 

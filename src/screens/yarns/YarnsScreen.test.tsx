@@ -1,7 +1,8 @@
+import { NO_RESPONSE, renderApp } from '../../../test/app';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { NO_RESPONSE, renderApp } from '../../../test/app';
 import {
   createPatternPage,
   createPatternSummary,
