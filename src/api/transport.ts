@@ -51,6 +51,8 @@ export async function sendRequest({ url, signal, ...init }: HttpRequest): Promis
   try {
     const response = await fetch(url, { ...init, signal: controller.signal });
     const text = await response.text();
+    // On Android, `text()` resolves with a partial body after a lost connection or an abort.
+    if (response.ok && response.status !== 204) JSON.parse(text);
     useConnectionStore.setState({ isServerReachable: true });
     return { status: response.status, text };
   } catch {
