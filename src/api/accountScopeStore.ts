@@ -26,6 +26,9 @@ export function syncAccountScope(
   function applySession({ status, account }: SessionState): void {
     const { scope } = useAccountScopeStore.getState();
     if (scope && scope.account.userId === account?.userId) {
+      if (account.username !== scope.account.username) {
+        useAccountScopeStore.setState({ scope: { ...scope, account } });
+      }
       if (status === 'signedIn') void scope.queryClient.invalidateQueries();
       return;
     }

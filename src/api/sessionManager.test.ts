@@ -41,6 +41,15 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('refresh', () => {
+  it('adopts a changed username', async () => {
+    const { api, manager, sendRequest } = await startSession({ remainingSeconds: 59 });
+    api.on('POST /auth/refresh', { ...REFRESHED, username: 'renamed' });
+
+    await sendRequest();
+
+    expect(manager.store.getState().account.username).toBe('renamed');
+  });
+
   it.each([
     [61, 'Bearer access-1'],
     [59, 'Bearer access-2'],

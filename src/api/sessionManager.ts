@@ -75,7 +75,9 @@ export function createSessionManager(
       const nextSession = await request;
       if (currentSession !== session) return;
       await storage.write(nextSession);
-      if (currentSession === session) currentSession = nextSession;
+      if (currentSession !== session) return;
+      if (nextSession.username === session.username) currentSession = nextSession;
+      else activateSession(nextSession);
     } catch (error) {
       if (!hasErrorCode(error, 'refresh_refused')) throw error;
       if (currentSession === session) await clearSession('expired');
