@@ -12,7 +12,7 @@ import { IconButton } from '@/components/common/IconButton';
 import type { TextFormat } from '@/domain/boards/formatting';
 import { getAuthorName, type Post, type Topic } from '@/domain/boards/topics';
 import { useReplyForm } from '@/hooks/boards/useReplyForm';
-import { useTheme } from '@/styles/theme';
+import { useTextInputColors } from '@/hooks/common/useTextInputColors';
 
 import { FormatToolbar } from './FormatToolbar';
 import { PostBody } from './PostBody';
@@ -29,7 +29,7 @@ interface ReplyBoxProps {
 }
 
 export function ReplyBox({ topic, inputRef, onSent }: ReplyBoxProps): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const inputColors = useTextInputColors();
   const { height } = useWindowDimensions();
   const form = useReplyForm(topic.id, onSent);
   const { text, parent } = form.draft;
@@ -91,9 +91,7 @@ export function ReplyBox({ topic, inputRef, onSent }: ReplyBoxProps): ReactEleme
             selection={form.requestedSelection}
             onChangeText={form.changeText}
             onSelectionChange={({ nativeEvent }) => form.changeSelection(nativeEvent.selection)}
-            keyboardAppearance={colorScheme}
-            placeholderTextColor={colors['text-muted']}
-            cursorColor={colors.accent}
+            {...inputColors}
             style={{ maxHeight: height * MAX_INPUT_HEIGHT_RATIO }}
             className="min-h-[52px] min-w-0 flex-1 rounded-field border border-border-strong bg-background px-3.5 py-3.5 font-regular text-[16px] text-text outline-none [field-sizing:content] focus:border-accent"
           />

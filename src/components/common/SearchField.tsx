@@ -3,8 +3,8 @@ import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useTextInputColors } from '@/hooks/common/useTextInputColors';
 import { mergeClassNames } from '@/styles/mergeClassNames';
-import { useTheme } from '@/styles/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -24,7 +24,7 @@ export function SearchField({
   className,
   ...inputProps
 }: SearchFieldProps): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const inputColors = useTextInputColors();
   return (
     <View
       className={mergeClassNames(
@@ -42,9 +42,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        keyboardAppearance={colorScheme}
-        placeholderTextColor={colors['text-muted']}
-        cursorColor={colors.accent}
+        {...inputColors}
         className="min-h-11 min-w-0 flex-1 px-2.5 py-2 font-regular text-[16px] text-text outline-none"
         {...inputProps}
       />

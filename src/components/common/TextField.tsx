@@ -1,8 +1,8 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useTextInputColors } from '@/hooks/common/useTextInputColors';
 import { mergeClassNames } from '@/styles/mergeClassNames';
-import { useTheme } from '@/styles/theme';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -31,7 +31,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, colorScheme } = useTheme();
+  const inputColors = useTextInputColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View className={mergeClassNames('gap-1.5', className)}>
@@ -49,9 +49,7 @@ export function TextField({
         value={value}
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
-        keyboardAppearance={colorScheme}
-        placeholderTextColor={colors['text-muted']}
-        cursorColor={colors.accent}
+        {...inputColors}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
