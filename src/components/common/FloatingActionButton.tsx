@@ -3,7 +3,10 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FLOATING_BUTTON_CLEARANCE } from '@/styles/layout';
+
 import { Icon } from './Icon';
+import { useToastClearance } from './toastClearance';
 import { Touchable } from './Touchable';
 
 interface FloatingActionButtonProps {
@@ -18,6 +21,7 @@ export function FloatingActionButton({
   onPress,
   icon = PlusIcon,
 }: FloatingActionButtonProps): ReactElement {
+  useToastClearance(FLOATING_BUTTON_CLEARANCE);
   return (
     <Touchable
       aria-label={label}

@@ -12,6 +12,7 @@ import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { ToastOptions } from './showToast';
+import { useToastClearanceStore } from './toastClearance';
 import { Touchable } from './Touchable';
 
 /** Clears the bottom action bar, and the tab bar with an ad above it. */
@@ -63,13 +64,14 @@ const toastConfig: ToastConfig = {
 /** Renders the toasts of `showToast`. Mount it once, after the navigator, inside `ThemeProvider`. */
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const clearance = useToastClearanceStore((state) => state.height);
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   return (
     <Toast
       config={toastConfig}
       type="app"
       position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
+      bottomOffset={bottom + BOTTOM_OFFSET + clearance}
       animationConfig={{ type: 'timing', duration }}
     />
   );
