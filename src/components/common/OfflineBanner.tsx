@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function OfflineBanner({
-  message = 'Showing what you saw earlier',
+  message = 'Showing what’s on this phone',
 }: {
   message?: string;
 }): ReactElement {
