@@ -5,10 +5,6 @@ import { collapseWhitespace, countCharacters } from './text';
 export const MAX_QUERY_LENGTH = 200;
 export const MAX_RECENT_SEARCH_COUNT = 8;
 
-export function normalizeQuery(text: string): string {
-  return collapseWhitespace(text);
-}
-
 export function isQueryTooLong(query: string): boolean {
   return countCharacters(query) > MAX_QUERY_LENGTH;
 }
@@ -20,7 +16,7 @@ export function mergeRecentSearches(newer: readonly string[], older: readonly st
 
 /** Puts `text` first, replacing an entry that differs only in case or spacing. */
 export function addRecentSearch(recentSearches: readonly string[], text: string): string[] {
-  const query = normalizeQuery(text);
+  const query = collapseWhitespace(text);
   if (query === '' || isQueryTooLong(query)) return [...recentSearches];
   return mergeRecentSearches([query], recentSearches);
 }

@@ -16,7 +16,7 @@ import {
   type OptionNode,
   toggleValue,
 } from '@/domain/filters';
-import { normalizeQuery } from '@/domain/search';
+import { createTextMatcher } from '@/domain/textSearch';
 import { mergeClassNames } from '@/styles/mergeClassNames';
 
 import type { OptionListProps } from './OptionChips';
@@ -40,11 +40,11 @@ export function OptionTree({ options, selectedValues, onChange }: OptionListProp
   );
   const { height: windowHeight } = useWindowDimensions();
 
-  const query = normalizeQuery(searchText).toLowerCase();
-  const isSearching = query !== '';
+  const isSearching = searchText.trim() !== '';
+  const matchesSearch = createTextMatcher(searchText);
   const visibleNodes = nodes.filter(({ option, ancestors }) =>
     isSearching
-      ? option.label.toLowerCase().includes(query)
+      ? matchesSearch(option.label)
       : ancestors.every(({ value }) => expandedValues.includes(value)),
   );
 

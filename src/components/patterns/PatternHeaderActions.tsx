@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/client';
-import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { QueueButton } from '@/components/library/QueueButton';
 import { ShareLinkButton } from '@/components/links/ShareLinkButton';
+
+import { PatternFavoriteButton } from './PatternFavoriteButton';
 
 interface PatternHeaderActionsProps {
   pattern: Schemas['PatternSummary'];
@@ -21,14 +22,7 @@ export function PatternHeaderActions({
     <>
       <ShareLinkButton url={ravelryUrl} variant={variant} />
       <QueueButton patternId={pattern.id} variant={variant} />
-      <FavoriteButton
-        kind="pattern"
-        remoteId={pattern.id}
-        title={pattern.name}
-        creatorName={pattern.designerName}
-        thumbUrl={pattern.thumbUrl}
-        variant={variant}
-      />
+      <PatternFavoriteButton pattern={pattern} variant={variant} />
     </>
   );
 }

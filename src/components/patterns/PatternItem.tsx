@@ -7,11 +7,11 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Photo } from '@/components/common/Photo';
 import { Touchable } from '@/components/common/Touchable';
-import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { formatPatternFacts, formatPrice } from '@/domain/patternText';
 import { getPatternFit, getPatternFitLabel } from '@/domain/stashFit';
 import { useHasLargeText } from '@/styles/layout';
 
+import { PatternFavoriteButton } from './PatternFavoriteButton';
 import { StashBadge } from './StashBadge';
 
 type PatternSummary = Schemas['PatternSummary'];
@@ -117,12 +117,8 @@ export const PatternItem = memo(function PatternItem({
         <Content pattern={pattern} stashYards={stashYards} />
       </Touchable>
       {hasFavoriteButton && (
-        <FavoriteButton
-          kind="pattern"
-          remoteId={pattern.id}
-          title={pattern.name}
-          creatorName={pattern.designerName}
-          thumbUrl={pattern.thumbUrl}
+        <PatternFavoriteButton
+          pattern={pattern}
           isCompact
           variant={layout === 'grid' ? 'round' : 'plain'}
           className={layout === 'grid' ? 'absolute right-0.5 top-0.5' : 'absolute right-0.5 top-1'}

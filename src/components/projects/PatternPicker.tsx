@@ -11,7 +11,7 @@ import { SheetHeader } from '@/components/common/SheetHeader';
 import { PatternResults } from '@/components/patterns/PatternResults';
 import { toProjectCraft } from '@/domain/patternText';
 import type { LinkedPattern } from '@/domain/projectForm';
-import { normalizeQuery } from '@/domain/search';
+import { collapseWhitespace } from '@/domain/text';
 
 const TITLE = 'Link a pattern';
 const DEBOUNCE_DELAY_MS = 300;
@@ -24,7 +24,7 @@ interface PatternPickerProps {
 
 export function PatternPicker({ isVisible, onSelect, onClose }: PatternPickerProps): ReactElement {
   const [text, setText] = useState('');
-  const [query] = useDebounce(normalizeQuery(text), DEBOUNCE_DELAY_MS);
+  const [query] = useDebounce(collapseWhitespace(text), DEBOUNCE_DELAY_MS);
 
   const selectPattern = useCallback(
     ({ id, name, craft }: Schemas['PatternSummary']) => {

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { FieldError } from '@/components/common/FieldError';
 import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/common/TextField';
+import { clamp } from '@/domain/clamp';
 import { MAX_PROGRESS, parseProgress, type ProjectFormValues } from '@/domain/projectForm';
 
 const PROGRESS_STEP = 5;
@@ -18,7 +19,7 @@ export function ProgressField({ control }: { control: Control<ProjectFormValues>
   } = useController({ control, name: 'progress' });
   const percent = Math.min(parseProgress(value) || 0, MAX_PROGRESS);
   const setPercent = (nextPercent: number): void =>
-    onChange(String(Math.min(Math.max(nextPercent, 0), MAX_PROGRESS)));
+    onChange(String(clamp(nextPercent, 0, MAX_PROGRESS)));
   return (
     <View className="gap-1.5">
       <View className="flex-row items-end gap-2">

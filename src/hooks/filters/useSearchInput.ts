@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { findRavelryUrl } from '@/domain/links';
-import { normalizeQuery } from '@/domain/search';
+import { collapseWhitespace } from '@/domain/text';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
 
 const DEBOUNCE_DELAY_MS = 300;
@@ -32,7 +32,7 @@ export function useSearchInput(onSubmit?: (query: string) => void): SearchInput 
   const [isFocused, setIsFocused] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(normalizeQuery(text)), DEBOUNCE_DELAY_MS);
+    const timer = setTimeout(() => setQuery(collapseWhitespace(text)), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
@@ -46,7 +46,7 @@ export function useSearchInput(onSubmit?: (query: string) => void): SearchInput 
   function submit(submittedText: string): void {
     Keyboard.dismiss();
     const link = findRavelryUrl(submittedText);
-    const nextQuery = link ? '' : normalizeQuery(submittedText);
+    const nextQuery = link ? '' : collapseWhitespace(submittedText);
     setText(nextQuery);
     setQuery(nextQuery);
     if (link) openLink(link);

@@ -5,12 +5,14 @@ import {
   type ImageRef,
 } from 'expo-image-manipulator';
 
+import { clamp } from '@/domain/clamp';
+
 import type { ImageEdit, ImageEditor } from '../imageEditor';
 
 const JPEG_QUALITY = 0.85;
 
 function roundWithin(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(Math.round(value), minimum), maximum);
+  return clamp(Math.round(value), minimum, maximum);
 }
 
 /** Releases the context afterwards: a 12-megapixel bitmap holds 48 MB of native memory. */
