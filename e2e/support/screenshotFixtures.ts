@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { FONT_SCALE_KEY } from '../../dev/preview/controls';
 import { resolveFromRoot } from '../../scripts/paths';
 import { test as base, expect } from './fixtures';
+import { emulateTextScale } from './textScale';
 
 const ACCESSIBLE_NAME_RULES = [
   'aria-command-name',
@@ -52,16 +52,7 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
   textScale: [1, { option: true }],
 
   page: async ({ page, textScale }, use) => {
-    await page.addInitScript(
-      ({ scale, storageKey }) => {
-        // A blank page has no storage.
-        if (location.protocol === 'http:') localStorage.setItem(storageKey, String(scale));
-        const styleSheet = new CSSStyleSheet();
-        styleSheet.replaceSync(`* { text-size-adjust: ${scale * 100}% !important; }`);
-        document.adoptedStyleSheets.push(styleSheet);
-      },
-      { scale: textScale, storageKey: FONT_SCALE_KEY },
-    );
+    if (textScale !== 1) await emulateTextScale(page, textScale);
     await use(page);
   },
 
