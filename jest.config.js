@@ -21,6 +21,8 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
 ].join('|');
 
+const APP_SOURCE_PATTERN = '(?<!/node_modules/.*)/src/.*(?<!\\.test)\\.tsx?$';
+
 const ROOTS = ['src', 'dev', 'scripts', 'bench', 'test'].map(
   (directory) => `<rootDir>/${directory}`,
 );
@@ -29,6 +31,8 @@ function createNativeProject(platform) {
   // `watchPlugins` is a global option, which Jest rejects inside a project.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [presetIgnorePattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+  const babelTransform = preset.transform['\\.[jt]sx?$'];
+  const [transformer, { caller }] = babelTransform;
 
   return {
     ...preset,
@@ -39,7 +43,12 @@ function createNativeProject(platform) {
     testEnvironment: '<rootDir>/test/nativeEnvironment.js',
     setupFiles: [...preset.setupFiles, '<rootDir>/test/nativeMocks.js'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyModule.js', ...preset.moduleNameMapper },
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      // As in Metro, React Compiler transforms the app's own source.
+      [APP_SOURCE_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
+      ...preset.transform,
+      '\\.mjs$': babelTransform,
+    },
     transformIgnorePatterns: [
       presetIgnorePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES}|`),
       ...otherIgnorePatterns,

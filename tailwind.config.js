@@ -8,6 +8,8 @@ module.exports = {
   },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element gets about 50 variables of utilities that the app does not use.
+  experimental: { optimizeUniversalDefaults: true },
   // Android cannot select a weight within a runtime-loaded family, so `font-bold` names a family.
   corePlugins: { fontWeight: false, fontStyle: false },
   theme: {

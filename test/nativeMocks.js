@@ -30,3 +30,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
 });
+
+// React Native's Jest preset lacks these globals. The app is never idle unless a test says so.
+globalThis.requestIdleCallback = () => 0;
+globalThis.cancelIdleCallback = () => {};

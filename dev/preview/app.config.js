@@ -6,5 +6,6 @@ module.exports = {
   version: expo.version,
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
   platforms: ['web'],
 };

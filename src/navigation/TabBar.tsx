@@ -27,19 +27,25 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
   Favorites: HeartIcon,
 };
 
-interface TabButtonProps {
-  name: TabName;
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
   isSelected: boolean;
-  onPress: () => void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+function TabButton({ navigation, route, isSelected }: TabButtonProps): ReactElement {
+  const name = route.name as TabName;
+
+  function selectTab(): void {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
   return (
     <Touchable
       role="tab"
       aria-label={name}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={selectTab}
       className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
     >
       <View
@@ -65,11 +71,6 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  function selectTab(route: BottomTabBarProps['state']['routes'][number]): void {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
-  }
-
   return (
     <View>
       <AdSlot isAboveTabBar />
@@ -85,9 +86,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           {state.routes.map((route, index) => (
             <TabButton
               key={route.key}
-              name={route.name as TabName}
+              navigation={navigation}
+              route={route}
               isSelected={index === state.index}
-              onPress={() => selectTab(route)}
             />
           ))}
         </View>

@@ -28,11 +28,13 @@ export function Chip({
   onPress,
   isSelected,
   isRemovable = false,
-  role = isSelected === undefined || isRemovable ? 'button' : 'checkbox',
+  role: explicitRole,
   icon,
   disabled,
-  'aria-label': accessibleName = isRemovable ? `Remove ${label}` : label,
+  'aria-label': explicitName,
 }: ChipProps): ReactElement {
+  const role = explicitRole ?? (isSelected === undefined || isRemovable ? 'button' : 'checkbox');
+  const accessibleName = explicitName ?? (isRemovable ? `Remove ${label}` : label);
   const isTinted = isSelected || isRemovable;
   const color = isTinted ? 'on-tint' : 'text';
   const leadingIcon = role === 'checkbox' && isSelected ? CheckIcon : icon;

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
@@ -22,6 +22,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getLoadStatus, isPagedQuery, type QueryState } from '@/api/queryState';
 import type { SkeletonShape } from '@/components/common/Skeleton';
 import { removeDuplicates } from '@/domain/collections';
+import { useIdleStep } from '@/hooks/common/useIdleStep';
+import { useListScrollReset } from '@/hooks/common/useListScrollReset';
 import { useNextPage } from '@/hooks/common/useNextPage';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { CARD_GAP, PAGE_MARGIN } from '@/styles/layout';
@@ -33,6 +35,10 @@ import { QueryFallback } from './QueryFallback';
 /** Each cell pads itself by half a gap, which spaces rows and grid columns alike. */
 const CELL_PADDING = CARD_GAP / 2;
 const PREFETCH_DISTANCE_IN_SCREENS = 2;
+
+/** The first frame has only the visible rows. The buffer around them grows a row per idle period. */
+const DRAW_DISTANCE_STEP = 50;
+const DRAW_DISTANCE_STEP_COUNT = 5;
 
 type ManagedProps = 'data' | 'renderItem' | 'keyExtractor' | 'onEndReached' | 'refreshControl';
 
@@ -52,6 +58,8 @@ interface DataListProps<Item> extends Omit<FlashListProps<Item>, ManagedProps> {
   bottomClearance?: number;
   /** Replaces `query.refetch` for pull to refresh. */
   onRefresh?: () => Promise<unknown>;
+  /** The list returns to its top when this changes, as it should for a new search or order. */
+  scrollResetKey?: string;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -63,18 +71,19 @@ export function DataList<Item>({
   renderItem,
   emptyState,
   numColumns = 1,
-  skeleton = numColumns > 1 ? 'grid' : 'row',
+  skeleton,
   header,
   footer,
   bottomClearance = 0,
-  onRefresh = query?.refetch,
+  onRefresh,
+  scrollResetKey,
   onLoad,
   ref,
   ...listProps
 }: DataListProps<Item>): ReactElement {
   const rows = useMemo(() => removeDuplicates(items ?? [], getKey), [items, getKey]);
   const nextPage = useNextPage(isPagedQuery(query) ? query : undefined, rows.length);
-  const refreshControl = usePullToRefresh(onRefresh);
+  const refreshControl = usePullToRefresh(onRefresh ?? query?.refetch);
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = bottomClearance + CELL_PADDING + (isAboveTabBar ? 0 : insets.bottom);
@@ -92,7 +101,7 @@ export function DataList<Item>({
     () => listRef.current,
   );
 
-  useScrollToTop(listRef);
+  useListScrollReset(listRef, scrollResetKey);
 
   const handleLoad: typeof onLoad = (loadInfo) => {
     // On its first interaction, FlashList 2.0 measures the previously visible indices, and throws if
@@ -104,6 +113,8 @@ export function DataList<Item>({
   const status = query ? getLoadStatus(query) : 'ready';
   // Placeholder rows remain while their replacement loads, but not once it has failed.
   const hasRows = rows.length > 0 && (status === 'ready' || status === 'loading');
+  const needsBuffer = useIsFocused() && hasRows;
+  const drawDistance = useIdleStep(needsBuffer ? DRAW_DISTANCE_STEP_COUNT : 0) * DRAW_DISTANCE_STEP;
 
   if (!hasRows) {
     const placeholder =
@@ -117,7 +128,7 @@ export function DataList<Item>({
       >
         {header ? <View className="px-4 pt-3">{header}</View> : null}
         {query && status !== 'ready' ? (
-          <QueryFallback query={query} skeleton={skeleton} />
+          <QueryFallback query={query} skeleton={skeleton ?? (numColumns > 1 ? 'grid' : 'row')} />
         ) : (
           placeholder
         )}
@@ -133,6 +144,7 @@ export function DataList<Item>({
       onLoad={handleLoad}
       data={rows}
       numColumns={numColumns}
+      drawDistance={drawDistance}
       keyExtractor={(item) => String(getKey(item))}
       renderItem={renderCell}
       CellRendererComponent={ListCell}

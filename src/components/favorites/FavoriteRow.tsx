@@ -28,10 +28,11 @@ export const FavoriteRow = memo(function FavoriteRow({
   const { kind, remoteId, title, thumbUrl, creatorName, ownerUsername, note, tags } = favorite;
 
   function openDetail(): void {
-    if (kind === 'pattern') navigation.navigate('PatternDetail', { patternId: remoteId });
-    else if (kind === 'yarn') navigation.navigate('YarnDetail', { yarnId: remoteId });
+    const preview = { title, description: formatKind(favorite), thumbUrl: thumbUrl ?? null };
+    if (kind === 'pattern') navigation.navigate('PatternDetail', { patternId: remoteId, preview });
+    else if (kind === 'yarn') navigation.navigate('YarnDetail', { yarnId: remoteId, preview });
     else if (ownerUsername)
-      navigation.navigate('ProjectDetail', { projectId: remoteId, ownerUsername });
+      navigation.navigate('ProjectDetail', { projectId: remoteId, ownerUsername, preview });
   }
 
   function openEditor(): void {

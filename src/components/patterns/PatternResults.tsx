@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 
 import type { Schemas } from '@/api/client';
 import { type PatternSearch, usePatternSearch, usePrefetchPattern } from '@/api/patterns';
@@ -62,17 +61,11 @@ export function PatternResults({
   const openPattern = useOpenPattern();
   const prefetchPattern = usePrefetchPattern();
   const gridColumnCount = useGridColumnCount();
-  const listRef = useRef<FlashListRef<PatternSummary>>(null);
 
   const pages = query.data?.pages;
   const patterns = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   const limits = badgeLimits ?? stash.limits;
   const onPress = onPatternPress ?? openPattern;
-
-  const serializedSearch = JSON.stringify(search);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [serializedSearch]);
 
   const renderItem = useCallback(
     (pattern: PatternSummary) => (
@@ -99,7 +92,7 @@ export function PatternResults({
 
   return (
     <DataList
-      ref={listRef}
+      scrollResetKey={JSON.stringify(search)}
       query={query}
       items={patterns}
       getKey={getPatternId}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import SquarePenIcon from 'lucide-react-native/icons/square-pen';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/common/AfterFirstFrame';
 import { AppText } from '@/components/common/AppText';
 import { BottomActionBar } from '@/components/common/BottomActionBar';
 import { IconButton } from '@/components/common/IconButton';
@@ -41,7 +42,6 @@ export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): Rea
   const titleWidth = useContentWidth() - HEADER_CONTROLS_WIDTH;
   // The page repeats a name that the header may truncate.
   const isLongName = name.length * TITLE_CHARACTER_WIDTH * fontScale > titleWidth;
-  const isPastFirstFrame = useDeferredValue(true, false);
   const headerActions = query.data && (
     <>
       <ProjectFavoriteButton project={query.data} variant="plain" />
@@ -71,7 +71,9 @@ export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): Rea
                 {name}
               </AppText>
             )}
-            {isPastFirstFrame && <ProjectSections project={project} />}
+            <AfterFirstFrame>
+              <ProjectSections project={project} />
+            </AfterFirstFrame>
           </ScreenScrollView>
         )}
       </DataDetail>

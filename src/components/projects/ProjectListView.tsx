@@ -55,8 +55,7 @@ export function ProjectListView({ list }: { list: ProjectList }): ReactElement {
   return (
     <>
       <DataList
-        // A new filter or order starts at the top.
-        key={`${list.status}/${list.sort}`}
+        scrollResetKey={`${list.status}/${list.sort}`}
         query={list.query}
         items={list.projects}
         getKey={getProjectId}

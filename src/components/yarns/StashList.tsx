@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import VolleyballIcon from 'lucide-react-native/icons/volleyball';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { useRefreshStash } from '@/api/stash';
 import { AppText } from '@/components/common/AppText';
@@ -12,6 +11,7 @@ import { joinFacts } from '@/domain/patternText';
 import type { StashItem } from '@/domain/stashAllocation';
 import { getStashTotals } from '@/domain/stashList';
 import { formatCount, preventWrapping } from '@/domain/text';
+import { useCurrentTime } from '@/hooks/common/useCurrentTime';
 import { useLengthFormat } from '@/hooks/common/useLengthFormat';
 import type { StashListState } from '@/hooks/yarns/useStashList';
 import { useVisibleAllocationCheck } from '@/hooks/yarns/useVisibleAllocationCheck';
@@ -19,12 +19,21 @@ import { updateYarnsTab } from '@/storage/yarnsTabStore';
 
 import { StashRow } from './StashRow';
 
+const UPDATE_TIME_REFRESH_MS = 60_000;
+
 function getItemId(item: StashItem): number {
   return item.id;
 }
 
 function renderItem(item: StashItem): ReactElement {
   return <StashRow {...item} />;
+}
+
+function UpdateTime({ updatedAt }: { updatedAt: number }): ReactElement {
+  const now = useCurrentTime(UPDATE_TIME_REFRESH_MS);
+  return (
+    <AppText variant="caption">{`Last updated: ${formatRelativeTime(updatedAt, now)}`}</AppText>
+  );
 }
 
 function StashSummary({ items, query }: Pick<StashListState, 'items' | 'query'>): ReactElement {
@@ -43,23 +52,14 @@ function StashSummary({ items, query }: Pick<StashListState, 'items' | 'query'>)
           unknownYardageCount > 0 && preventWrapping(`${unknownYardageCount} without yardage`),
         ])}
       </AppText>
-      {(query.isPaused || query.isError) && (
-        <AppText variant="caption">
-          {`Last updated: ${formatRelativeTime(query.dataUpdatedAt)}`}
-        </AppText>
-      )}
+      {(query.isPaused || query.isError) && <UpdateTime updatedAt={query.dataUpdatedAt} />}
     </>
   );
 }
 
 export function StashList({ query, items, viewKey, clearFilters }: StashListState): ReactElement {
   const refreshStash = useRefreshStash();
-  const listRef = useRef<FlashListRef<StashItem>>(null);
   const trackViewableRows = useVisibleAllocationCheck(items);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [viewKey]);
 
   const emptyState = query.data?.items.length ? (
     <EmptyState
@@ -79,7 +79,7 @@ export function StashList({ query, items, viewKey, clearFilters }: StashListStat
 
   return (
     <DataList
-      ref={listRef}
+      scrollResetKey={viewKey}
       query={query}
       items={items}
       getKey={getItemId}

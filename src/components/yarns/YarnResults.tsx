@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useMemo } from 'react';
 
 import type { Schemas } from '@/api/client';
 import { getLoadStatus } from '@/api/queryState';
@@ -42,13 +41,8 @@ export const YarnResults = memo(function YarnResults({ query }: { query: string 
   const navigation = useNavigation();
   const { selection, searchSort } = useYarnsTabStore();
   const search = useYarnSearch({ query, filters: selection, sort: searchSort });
-  const listRef = useRef<FlashListRef<YarnSummary>>(null);
   const pages = search.data?.pages;
   const yarns = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, selection, searchSort]);
 
   const openYarn = useCallback(
     (summary: YarnSummary) => {
@@ -68,7 +62,7 @@ export const YarnResults = memo(function YarnResults({ query }: { query: string 
 
   return (
     <DataList
-      ref={listRef}
+      scrollResetKey={JSON.stringify([query, selection, searchSort])}
       query={search}
       items={yarns}
       getKey={getYarnId}

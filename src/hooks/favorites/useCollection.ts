@@ -1,22 +1,22 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import type { Bundle, Favorite } from '@/domain/favorites/model';
 import { sortFavorites } from '@/domain/favorites/search';
 import { useFavoritesStore } from '@/storage/favoritesStore';
 
+const HIDDEN_UPDATE_DELAY_MS = 1000;
+
 /**
- * Returns the favorites, newest first, and the bundles. It follows the store only while its screen
- * is focused, so that a heart on another screen does not render a hidden list.
+ * Returns the favorites, newest first, and the bundles. A hidden screen receives changes after a
+ * delay, so that its list does not render during a tap on another screen's heart.
  */
 export function useCollection(): { favorites: Favorite[]; bundles: Bundle[] } {
-  const [collection, setCollection] = useState(useFavoritesStore.getState);
-  useFocusEffect(
-    useCallback(() => {
-      setCollection(useFavoritesStore.getState());
-      return useFavoritesStore.subscribe(setCollection);
-    }, []),
-  );
-  const favorites = useMemo(() => sortFavorites(collection.favorites), [collection.favorites]);
-  return { favorites, bundles: collection.bundles };
+  const isFocused = useIsFocused();
+  const current = useFavoritesStore();
+  const [delayed] = useDebounce(current, isFocused ? 0 : HIDDEN_UPDATE_DELAY_MS);
+  const deferred = useDeferredValue(delayed);
+  const { favorites, bundles } = isFocused ? current : deferred;
+  return { favorites: sortFavorites(favorites), bundles };
 }

@@ -9,6 +9,7 @@ import {
   type ProjectStatus,
   type ProjectSummary,
 } from '@/domain/projects';
+import { useIsTabUnvisited } from '@/hooks/common/useIsTabUnvisited';
 import { useProjectListStore } from '@/storage/projectListStore';
 
 const MAX_PREFETCHED_PROJECTS = 8;
@@ -45,7 +46,7 @@ export function useProjectList(): ProjectList {
     () => selectProjects(query.data ?? [], { searchText: appliedText, status, sort }),
     [query.data, appliedText, status, sort],
   );
-  usePrefetchedActiveProjects(query.data);
+  usePrefetchedActiveProjects(useIsTabUnvisited() ? undefined : query.data);
 
   function clearFilters(): void {
     setStatus(null);

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import type { Schemas } from '@/api/client';
 import { useConnectionStore } from '@/api/connection';
 import { listNewestThumbUrls } from '@/domain/stashList';
+import { useIsTabUnvisited } from '@/hooks/common/useIsTabUnvisited';
 
 /** About 15 MB of 500 px thumbnails. */
 const MAX_PREFETCHED_PHOTO_COUNT = 300;
@@ -19,14 +20,15 @@ async function prefetchImages(urls: readonly string[], signal: AbortSignal): Pro
 /** Stores the thumbnails of the newest `entries` in the image cache, for use without a network. */
 export function useStashPhotoPrefetch(entries: Schemas['StashEntry'][] | undefined): void {
   const hasNetwork = useConnectionStore((state) => state.hasNetwork);
+  const isTabUnvisited = useIsTabUnvisited();
 
   useEffect(() => {
-    if (!entries || !hasNetwork) return;
+    if (!entries || !hasNetwork || isTabUnvisited) return;
     const controller = new AbortController();
     void prefetchImages(
       listNewestThumbUrls(entries, MAX_PREFETCHED_PHOTO_COUNT),
       controller.signal,
     );
     return () => controller.abort();
-  }, [entries, hasNetwork]);
+  }, [entries, hasNetwork, isTabUnvisited]);
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/client';
+import type { RecordPreview } from '@/components/data/DataDetail';
 import { PatternDetailScreen } from '@/screens/patterns/PatternDetailScreen';
 import { PatternFiltersScreen } from '@/screens/patterns/PatternFiltersScreen';
 import { PatternsScreen } from '@/screens/patterns/PatternsScreen';
@@ -11,7 +12,11 @@ export type PatternsTabParams = undefined;
 
 export type PatternsParamList = {
   /** `summary` is painted while the pattern's record loads. */
-  PatternDetail: { patternId: number; summary?: Schemas['PatternSummary'] };
+  PatternDetail: {
+    patternId: number;
+    summary?: Schemas['PatternSummary'];
+    preview?: RecordPreview;
+  };
   PatternFilters: undefined;
   PhotoViewer: {
     photos: { id?: number; url: string; thumbUrl?: string | null }[];

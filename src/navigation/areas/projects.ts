@@ -1,4 +1,5 @@
 import { ProjectSync } from '@/components/projects/ProjectSync';
+import type { RecordPreview } from '@/components/data/DataDetail';
 import { AddPhotoScreen } from '@/screens/projects/AddPhotoScreen';
 import { CastOnScreen } from '@/screens/projects/CastOnScreen';
 import { EditProjectScreen } from '@/screens/projects/EditProjectScreen';
@@ -23,7 +24,7 @@ export type ProjectsParamList = {
         notes?: string;
       }
     | undefined;
-  ProjectDetail: { projectId: number; ownerUsername: string };
+  ProjectDetail: { projectId: number; ownerUsername: string; preview?: RecordPreview };
   ProjectGallery: { patternId: number };
   ProjectPhotos: { projectId: number; ownerUsername?: string; photoId?: string };
   EditProject: { projectId: number };

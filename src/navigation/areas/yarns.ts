@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/client';
+import type { RecordPreview } from '@/components/data/DataDetail';
 import { PatternIdeasScreen } from '@/screens/yarns/PatternIdeasScreen';
 import { StashDetailScreen } from '@/screens/yarns/StashDetailScreen';
 import { YarnDetailScreen } from '@/screens/yarns/YarnDetailScreen';
@@ -11,7 +12,7 @@ export type YarnsTabParams = undefined;
 
 export type YarnsParamList = {
   /** `summary` is shown until the yarn's record has loaded. */
-  YarnDetail: { yarnId: number; summary?: Schemas['YarnSummary'] };
+  YarnDetail: { yarnId: number; summary?: Schemas['YarnSummary']; preview?: RecordPreview };
   YarnFilters: undefined;
   StashDetail: { stashEntryId: number };
   PatternIdeas: { stashEntryId: number } | { yarn: Schemas['YarnSummary']; skeinCount: number };

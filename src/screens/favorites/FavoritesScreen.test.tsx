@@ -41,6 +41,15 @@ describe('the list', () => {
     expect(within(screen.getByRole('button', BEANIE_ROW)).getByText('For Mum')).toBeVisible();
   });
 
+  it('opens a favorite with its title while its record is unavailable', async () => {
+    await renderFavorites(undefined, { isOffline: true });
+
+    await pressControl(YARN_ROW.name);
+
+    expect(screen.getByText('More details will load when you’re back online.')).toBeVisible();
+    expect(screen.getAllByRole('heading', { name: 'Fellside DK' })[0]).toBeVisible();
+  });
+
   it('filters by segment', async () => {
     await renderFavorites();
 

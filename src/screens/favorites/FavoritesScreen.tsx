@@ -1,7 +1,5 @@
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -15,7 +13,7 @@ import { renderFavoriteRow } from '@/components/favorites/FavoriteRow';
 import { FavoritesEmptyState } from '@/components/favorites/FavoritesEmptyState';
 import { FavoritesHeader } from '@/components/favorites/FavoritesHeader';
 import type { BundleSummary } from '@/domain/favorites/bundles';
-import { getFavoriteKey, type Favorite } from '@/domain/favorites/model';
+import { getFavoriteKey } from '@/domain/favorites/model';
 import { formatCount } from '@/domain/text';
 import { useFavoritePrefetch } from '@/hooks/favorites/useFavoritePrefetch';
 import { useFavoritesTab, type FavoritesTab } from '@/hooks/favorites/useFavoritesTab';
@@ -43,12 +41,9 @@ function StorageCaption({ countText }: { countText: string }): ReactElement {
 function FavoriteList({ tab }: { tab: FavoritesTab }): ReactElement {
   const { favorites, filterKey } = tab;
   const prefetchProps = useFavoritePrefetch();
-  const listRef = useRef<FlashListRef<Favorite>>(null);
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
   return (
     <DataList
-      ref={listRef}
+      scrollResetKey={filterKey}
       items={favorites}
       getKey={getFavoriteKey}
       renderItem={renderFavoriteRow}
@@ -67,14 +62,11 @@ function BundleGrid({ tab }: { tab: FavoritesTab }): ReactElement {
   const { bundles } = tab;
   const [isCreating, setIsCreating] = useState(false);
   const startCreating = (): void => setIsCreating(true);
-  const listRef = useRef<FlashListRef<BundleSummary>>(null);
-  useScrollToTop(listRef);
   const regularColumnCount = useContentWidth() >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
   const columnCount = useHasLargeText() ? regularColumnCount - 1 : regularColumnCount;
   return (
     <>
       <DataList
-        ref={listRef}
         items={bundles}
         getKey={getBundleId}
         renderItem={renderBundleCard}

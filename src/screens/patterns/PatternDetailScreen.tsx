@@ -1,5 +1,6 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
+import { AfterFirstFrame } from '@/components/common/AfterFirstFrame';
 import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { DataDetail } from '@/components/data/DataDetail';
@@ -13,43 +14,43 @@ import { usePatternDetail } from '@/hooks/patterns/usePatternDetail';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function PatternDetailScreen({ route }: RootScreenProps<'PatternDetail'>): ReactElement {
-  const { patternId, summary } = route.params;
+  const { patternId, summary, preview } = route.params;
   const { query, summaryQuery, photos, openPhoto, refreshPattern } = usePatternDetail(
     patternId,
     summary,
   );
   const refreshControl = usePullToRefresh(refreshPattern);
   const detail = query.data;
-  // The first frame has only the photo, heading and facts; the rest renders in the background.
-  const isPastFirstFrame = useDeferredValue(true, false);
 
   return (
-    <DataDetail query={summaryQuery} screenTitle="Pattern">
+    <DataDetail query={summaryQuery} screenTitle="Pattern" preview={preview}>
       {(pattern) => (
         <PhotoDetailLayout
           title={pattern.name}
           photos={photos}
           onPhotoPress={openPhoto}
-          renderActions={(variant) =>
-            isPastFirstFrame && (
+          renderActions={(variant) => (
+            <AfterFirstFrame>
               <PatternHeaderActions
                 pattern={pattern}
                 ravelryUrl={detail?.ravelryUrl}
                 variant={variant}
               />
-            )
-          }
+            </AfterFirstFrame>
+          )}
           banner={<ConnectionBanner />}
           footer={
-            isPastFirstFrame && (
+            <AfterFirstFrame>
               <PatternActionBar pattern={pattern} hasDownload={detail?.hasDownload ?? false} />
-            )
+            </AfterFirstFrame>
           }
           refreshControl={refreshControl}
         >
           <PatternHeading pattern={pattern} />
           <PatternFacts pattern={pattern} detail={detail} />
-          {isPastFirstFrame && <PatternSections pattern={pattern} query={query} />}
+          <AfterFirstFrame>
+            <PatternSections pattern={pattern} query={query} />
+          </AfterFirstFrame>
         </PhotoDetailLayout>
       )}
     </DataDetail>

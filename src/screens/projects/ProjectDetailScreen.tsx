@@ -8,7 +8,7 @@ import { OwnProjectDetail } from '@/components/projects/OwnProjectDetail';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>): ReactElement {
-  const { projectId, ownerUsername } = route.params;
+  const { projectId, ownerUsername, preview } = route.params;
   const query = useProject(projectId, ownerUsername);
   const listSummary = useCachedProjectSummary(projectId);
   const ownSummary = query.data?.isOwn ? query.data : listSummary;
@@ -17,7 +17,7 @@ export function ProjectDetailScreen({ route }: RootScreenProps<'ProjectDetail'>)
     return <OwnProjectDetail summary={ownSummary} query={query} />;
   }
   return (
-    <DataDetail query={query} screenTitle="Project">
+    <DataDetail query={query} screenTitle="Project" preview={preview}>
       {(project) => <MemberProjectDetail project={project} onRefresh={query.refetch} />}
     </DataDetail>
   );

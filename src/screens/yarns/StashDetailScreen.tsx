@@ -1,5 +1,6 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
+import { AfterFirstFrame } from '@/components/common/AfterFirstFrame';
 import { DetailHeading } from '@/components/common/DetailHeading';
 import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -25,8 +26,6 @@ export function StashDetailScreen({
   const detail = detailQuery.data;
   const { photos, openPhoto } = useDetailPhotos(itemQuery.data, detail?.photos);
   const refreshControl = usePullToRefresh(detailQuery.refetch);
-  // The first frame has only the photo, heading and facts; the rest renders in the background.
-  const isPastFirstFrame = useDeferredValue(true, false);
 
   return (
     <DataDetail query={itemQuery} screenTitle="Stash">
@@ -46,17 +45,15 @@ export function StashDetailScreen({
             description={joinFacts([item.colorway, item.companyName && `by ${item.companyName}`])}
           />
           <StashQuantityCard item={item} />
-          {isPastFirstFrame && (
-            <>
-              <SectionTitle title="What to make" />
-              {isCheckingAllocation ? <IdeasPreviewSkeleton /> : <IdeasPreview supply={item} />}
-              {detail ? (
-                <StashAboutSection detail={detail} />
-              ) : (
-                <RecordFallback query={detailQuery} />
-              )}
-            </>
-          )}
+          <AfterFirstFrame>
+            <SectionTitle title="What to make" />
+            {isCheckingAllocation ? <IdeasPreviewSkeleton /> : <IdeasPreview supply={item} />}
+            {detail ? (
+              <StashAboutSection detail={detail} />
+            ) : (
+              <RecordFallback query={detailQuery} />
+            )}
+          </AfterFirstFrame>
         </PhotoDetailLayout>
       )}
     </DataDetail>

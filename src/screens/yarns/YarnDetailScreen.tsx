@@ -1,7 +1,8 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { replaceQueryData } from '@/api/replaceQueryData';
 import { useYarn } from '@/api/yarns';
+import { AfterFirstFrame } from '@/components/common/AfterFirstFrame';
 import { PhotoDetailLayout } from '@/components/common/PhotoDetailLayout';
 import { ConnectionBanner } from '@/components/data/ConnectionBanner';
 import { DataDetail } from '@/components/data/DataDetail';
@@ -21,18 +22,16 @@ export function YarnDetailScreen({
   route,
   navigation,
 }: RootScreenProps<'YarnDetail'>): ReactElement {
-  const { yarnId } = route.params;
+  const { yarnId, preview } = route.params;
   const query = useYarn(yarnId);
   const detail = query.data;
   const summary = detail?.summary ?? route.params.summary;
   const { photos, openPhoto } = useDetailPhotos(summary, detail?.photos);
   const refreshControl = usePullToRefresh(query.refetch);
   const [skeinCount, setSkeinCount] = useState(MIN_SKEIN_COUNT);
-  // The first frame has only the photo, heading and facts; the rest renders in the background.
-  const isPastFirstFrame = useDeferredValue(true, false);
 
   return (
-    <DataDetail query={replaceQueryData(query, summary)} screenTitle="Yarn">
+    <DataDetail query={replaceQueryData(query, summary)} screenTitle="Yarn" preview={preview}>
       {(yarn) => (
         <PhotoDetailLayout
           title={yarn.name}
@@ -60,12 +59,10 @@ export function YarnDetailScreen({
           refreshControl={refreshControl}
         >
           <YarnOverview yarn={yarn} detail={detail} />
-          {isPastFirstFrame && (
-            <>
-              <YarnIdeasSection yarn={yarn} skeinCount={skeinCount} onChange={setSkeinCount} />
-              {detail ? <YarnAboutSection detail={detail} /> : <RecordFallback query={query} />}
-            </>
-          )}
+          <AfterFirstFrame>
+            <YarnIdeasSection yarn={yarn} skeinCount={skeinCount} onChange={setSkeinCount} />
+            {detail ? <YarnAboutSection detail={detail} /> : <RecordFallback query={query} />}
+          </AfterFirstFrame>
         </PhotoDetailLayout>
       )}
     </DataDetail>
