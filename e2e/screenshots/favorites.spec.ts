@@ -81,6 +81,28 @@ test('favorites and bundles', async ({ page, signIn, setOffline, captureScreen }
   await captureScreen('favorites-no-match');
 });
 
+test('a favorite before its record has loaded', async ({
+  page,
+  signIn,
+  ravelry,
+  setOffline,
+  captureScreen,
+}) => {
+  await signIn('wren');
+  await importFavorites(page);
+  await getButton(page, 'Done').click();
+  await ravelry.sendControl('latency', { milliseconds: 15_000 });
+  await page.getByRole('tablist', { name: 'Show' }).getByRole('tab', { name: 'Yarns' }).click();
+  await getButton(page, /, Yarn by /)
+    .first()
+    .click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen('favorites-detail-loading');
+  await setOffline(true);
+  await expect(page.getByText('More details will load')).toBeVisible();
+  await captureScreen('favorites-detail-offline');
+});
+
 test('favorites with long text', async ({ page, signIn, captureScreen }) => {
   const bundleName = 'Everything to finish before the winter craft fair';
   await signIn('wren');

@@ -1,7 +1,12 @@
 import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClassNames } from '@/styles/mergeClassNames';
@@ -72,9 +77,9 @@ export function ModalFrame({
   );
 }
 
-/** Slides its content up on mount. `withTiming` skips the motion when the system reduces it. */
+/** Slides its content up on mount, unless the system reduces motion. */
 function EntranceTransition({ children }: { children: ReactNode }): ReactElement {
-  const offset = useSharedValue(ENTRANCE_OFFSET);
+  const offset = useSharedValue(useReducedMotion() ? 0 : ENTRANCE_OFFSET);
   const style = useAnimatedStyle(() => ({ flex: 1, transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
