@@ -1,23 +1,21 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useFlashListContext } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 
 /**
- * The container of a FlashList cell. A layout event can arrive after a shrinking list has removed
- * or recycled its cell, and FlashList 2.0 throws "index out of bounds" on the stale index.
+ * The container of a FlashList cell. FlashList drops the layouts of removed rows as soon as it
+ * renders shorter data, and throws "index out of bounds" if such a row then reports its layout.
  */
-export function ListCell({ onLayout, ...viewProps }: ViewProps): ReactElement {
-  const currentOnLayout = useRef(onLayout);
-  useLayoutEffect(() => {
-    currentOnLayout.current = onLayout;
-    return () => {
-      currentOnLayout.current = undefined;
-    };
-  }, [onLayout]);
-  return (
-    <View
-      {...viewProps}
-      testID="list-cell"
-      onLayout={(event) => currentOnLayout.current?.(event)}
-    />
-  );
+export function ListCell({
+  index,
+  onLayout,
+  ...viewProps
+}: ViewProps & { index: number }): ReactElement {
+  const listContext = useFlashListContext();
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    if (listContext?.getRef()?.getLayout(index)) onLayout?.(event);
+  }
+
+  return <View {...viewProps} testID="list-cell" onLayout={handleLayout} />;
 }
