@@ -8,10 +8,23 @@ module.exports = {
   },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Otherwise every element gets about 50 variables of utilities that the app does not use.
-  experimental: { optimizeUniversalDefaults: true },
-  // Android cannot select a weight within a runtime-loaded family, so `font-bold` names a family.
-  corePlugins: { fontWeight: false, fontStyle: false },
+  corePlugins: {
+    // Android cannot select a weight within a runtime-loaded family, so `font-bold` names a family.
+    fontWeight: false,
+    fontStyle: false,
+    // These are unused, and each would declare its CSS variables on every element.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',
