@@ -93,7 +93,7 @@ export function ReplyBox({ topic, inputRef, onSent }: ReplyBoxProps): ReactEleme
             onSelectionChange={({ nativeEvent }) => form.changeSelection(nativeEvent.selection)}
             {...inputColors}
             style={{ maxHeight: height * MAX_INPUT_HEIGHT_RATIO }}
-            className="min-h-[52px] min-w-0 flex-1 rounded-field border border-border-strong bg-background px-3.5 py-3.5 font-regular text-[16px] text-text outline-none [field-sizing:content] focus:border-accent"
+            className="min-h-[52px] min-w-0 flex-1 rounded-field border border-border-strong bg-background px-3.5 py-3.5 font-regular text-[16px] text-text outline-none [field-sizing:content] focus:border-text"
           />
         )}
         <Button

@@ -21,7 +21,7 @@ export function ReplyErrorNotice({ error, onDismiss }: ReplyErrorNoticeProps): R
   const { isPending, notice, startSignIn } = useSignIn(onDismiss);
   if (hasErrorCode(error, 'scope_missing')) {
     return (
-      <Notice tone="warning" message={notice?.message ?? SCOPE_MESSAGE} className="mt-3">
+      <Notice tone="warning" message={notice?.message ?? SCOPE_MESSAGE} isInBar className="mt-3">
         <Button
           label="Allow posting"
           variant="surface"
@@ -34,5 +34,5 @@ export function ReplyErrorNotice({ error, onDismiss }: ReplyErrorNoticeProps): R
   }
   const isUnknown = hasErrorCode(error, 'outcome_unknown');
   const message = isUnknown ? UNKNOWN_OUTCOME_MESSAGE : getErrorMessage(error);
-  return <Notice tone="warning" message={message} className="mt-3" />;
+  return <Notice tone="warning" message={message} isInBar className="mt-3" />;
 }

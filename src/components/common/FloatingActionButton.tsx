@@ -3,11 +3,11 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FLOATING_BUTTON_CLEARANCE } from '@/styles/layout';
-
 import { Icon } from './Icon';
 import { useToastClearance } from './toastClearance';
 import { Touchable } from './Touchable';
+
+const HEIGHT_WITH_MARGIN = 80;
 
 interface FloatingActionButtonProps {
   label: string;
@@ -21,7 +21,7 @@ export function FloatingActionButton({
   onPress,
   icon = PlusIcon,
 }: FloatingActionButtonProps): ReactElement {
-  useToastClearance(FLOATING_BUTTON_CLEARANCE);
+  useToastClearance(HEIGHT_WITH_MARGIN);
   return (
     <Touchable
       aria-label={label}

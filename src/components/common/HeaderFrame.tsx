@@ -25,10 +25,14 @@ export function HeaderFrame({
         {heading}
         {actions}
       </View>
-      {banner}
-      {children ? (
-        <View className="w-full max-w-content gap-1.5 self-center px-4 pb-2 pt-1">{children}</View>
-      ) : null}
+      <View className="gap-1.5">
+        {banner}
+        {children ? (
+          <View className="w-full max-w-content gap-1.5 self-center px-4 pb-2 pt-1">
+            {children}
+          </View>
+        ) : null}
+      </View>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import InfoIcon from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
 import { mergeClassNames } from '@/styles/mergeClassNames';
 
 import { AppText } from './AppText';
@@ -15,6 +16,8 @@ interface NoticeProps {
   message: string;
   tone?: BadgeTone;
   icon?: LucideIcon;
+  /** Limits the text size of a notice in a bar that cannot scroll. */
+  isInBar?: boolean;
   className?: string;
   /** Actions shown under the message. */
   children?: ReactNode;
@@ -25,6 +28,7 @@ export function Notice({
   message,
   tone = 'primary',
   icon,
+  isInBar = false,
   className,
   children,
 }: NoticeProps): ReactElement {
@@ -47,6 +51,7 @@ export function Notice({
           color={color}
           role={isAlert ? 'alert' : undefined}
           aria-live="polite"
+          maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : undefined}
         >
           {message}
         </AppText>

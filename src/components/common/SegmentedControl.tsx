@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useHasLargeText } from '@/styles/layout';
 import { mergeClassNames } from '@/styles/mergeClassNames';
 
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View className={mergeClassNames('overflow-hidden rounded-full bg-background', className)}>
       <ScrollView
@@ -47,7 +49,8 @@ export function SegmentedControl<Value extends string>({
             >
               <View
                 className={mergeClassNames(
-                  'grow items-center justify-center rounded-full px-1.5 py-1',
+                  'grow items-center justify-center rounded-full py-1',
+                  hasLargeText ? 'px-2.5' : 'px-1.5',
                   isSelected ? 'bg-primary-tint' : 'bg-transparent',
                 )}
               >

@@ -61,7 +61,8 @@ export function TextField({
         className={mergeClassNames(
           'min-h-[52px] rounded-field border border-border-strong bg-surface px-3.5 py-3 font-regular text-[16px] text-text outline-none',
           multiline && 'max-h-64 min-h-32',
-          isFocused && 'border-accent',
+          // In the default theme, the accent color would look like an error.
+          isFocused && 'border-text',
           error && 'border-danger',
           inputClassName,
         )}
@@ -80,7 +81,11 @@ export function TextField({
 function CharacterCount({ text, limit }: { text: string; limit: number }): ReactElement {
   const characterCount = Array.from(text).length;
   return (
-    <AppText variant="caption" color={characterCount > limit ? 'danger' : 'text-muted'}>
+    <AppText
+      variant="caption"
+      color={characterCount > limit ? 'danger' : 'text-muted'}
+      className="shrink-0"
+    >
       {`${characterCount.toLocaleString('en-US')} / ${limit.toLocaleString('en-US')}`}
     </AppText>
   );

@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { MAX_BAR_FONT_SCALE } from '@/styles/layout';
+import { MAX_BAR_FONT_SCALE, useHasLargeText } from '@/styles/layout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,6 +17,8 @@ import { Touchable } from './Touchable';
 
 /** Clears the bottom action bar, and the tab bar with an ad above it. */
 const BOTTOM_OFFSET = 124;
+/** Clears an action bar whose buttons have wrapped onto two lines. */
+const LARGE_TEXT_BOTTOM_OFFSET = 164;
 const ANIMATION_DURATION_MS = 180;
 
 const toneIcons = { info: InfoIcon, success: CircleCheckIcon, error: CircleAlertIcon };
@@ -64,6 +66,7 @@ const toastConfig: ToastConfig = {
 /** Renders the toasts of `showToast`. Mount it once, after the navigator, inside `ThemeProvider`. */
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const barOffset = useHasLargeText() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const clearance = useToastClearanceStore((state) => state.height);
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   return (
@@ -71,7 +74,7 @@ export function ToastHost(): ReactElement {
       config={toastConfig}
       type="app"
       position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET + clearance}
+      bottomOffset={bottom + barOffset + clearance}
       animationConfig={{ type: 'timing', duration }}
     />
   );

@@ -17,7 +17,7 @@ import { DataDetail } from '@/components/data/DataDetail';
 import { PdfButton } from '@/components/library/PdfButton';
 import { getProjectName, type Project, type ProjectSummary } from '@/domain/projects';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
-import { useContentWidth } from '@/styles/layout';
+import { MAX_BAR_FONT_SCALE, useContentWidth } from '@/styles/layout';
 
 import { ProjectFavoriteButton } from './ProjectFavoriteButton';
 import { ProjectPhotoGrid } from './ProjectPhotoGrid';
@@ -38,7 +38,7 @@ export function OwnProjectDetail({ summary, query }: OwnProjectDetailProps): Rea
   const refreshControl = usePullToRefresh(query.refetch);
   const { id: projectId, patternId } = summary;
   const name = getProjectName(summary);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
   const titleWidth = useContentWidth() - HEADER_CONTROLS_WIDTH;
   // The page repeats a name that the header may truncate.
   const isLongName = name.length * TITLE_CHARACTER_WIDTH * fontScale > titleWidth;

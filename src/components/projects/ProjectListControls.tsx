@@ -1,6 +1,5 @@
 import ArrowDownUpIcon from 'lucide-react-native/icons/arrow-down-up';
 import SearchIcon from 'lucide-react-native/icons/search';
-import SearchXIcon from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
 import { Chip } from '@/components/common/Chip';
@@ -29,7 +28,8 @@ export function ProjectListActions({ list }: { list: ProjectList }): ReactElemen
   return (
     <>
       <IconButton
-        icon={isSearching ? SearchXIcon : SearchIcon}
+        icon={SearchIcon}
+        variant={isSearching ? 'tinted' : 'plain'}
         label={isSearching ? 'Close search' : 'Search projects'}
         onPress={() => list.setSearchText(isSearching ? null : '')}
       />

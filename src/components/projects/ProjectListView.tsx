@@ -4,6 +4,7 @@ import LayersIcon from 'lucide-react-native/icons/layers';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
+import { getLoadStatus } from '@/api/queryState';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FloatingActionButton } from '@/components/common/FloatingActionButton';
@@ -24,8 +25,9 @@ export function ProjectListView({ list }: { list: ProjectList }): ReactElement {
   const navigation = useNavigation();
   const pendingPhotoCount = usePendingPhotoCount();
   const openCastOn = (): void => navigation.navigate('CastOn');
-  // An empty state has its own action, which the floating button would cover on a small phone.
-  const isEmpty = list.query.data !== undefined && list.projects.length === 0;
+  // An empty or error state has its own action, which the button would cover on a small phone.
+  const status = getLoadStatus(list.query);
+  const hasStateAction = status === 'failed' || (status === 'ready' && list.projects.length === 0);
 
   const emptyState = list.query.data?.length ? (
     <EmptyState
@@ -64,7 +66,7 @@ export function ProjectListView({ list }: { list: ProjectList }): ReactElement {
         emptyState={emptyState}
         bottomClearance={FLOATING_BUTTON_CLEARANCE}
       />
-      {!isEmpty && <FloatingActionButton label="Cast on" onPress={openCastOn} />}
+      {!hasStateAction && <FloatingActionButton label="Cast on" onPress={openCastOn} />}
     </>
   );
 }

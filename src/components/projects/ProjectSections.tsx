@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { MarkdownView } from '@/components/common/markdown/MarkdownView';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { ViewOnRavelryButton } from '@/components/links/ViewOnRavelryButton';
 import type { Project } from '@/domain/projects';
-import { useOpenInBrowser } from '@/hooks/links/useOpenInBrowser';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
 import type { RootNavigation } from '@/navigation/types';
 
@@ -18,7 +16,6 @@ import { ProjectFacts } from './ProjectFacts';
 /** The progress, pattern and notes of any member's project. */
 export function ProjectSections({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const openInBrowser = useOpenInBrowser();
   const openLink = useOpenLink();
   const { patternId, patternName } = project;
   const hasNotes = project.notes.trim() !== '';
@@ -48,14 +45,7 @@ export function ProjectSections({ project }: { project: Project }): ReactElement
           </AppText>
         </Card>
       )}
-      <Button
-        label="View on Ravelry"
-        variant="text"
-        size="small"
-        icon={ExternalLinkIcon}
-        className="self-center"
-        onPress={() => openInBrowser(project.webUrl)}
-      />
+      <ViewOnRavelryButton url={project.webUrl} />
     </>
   );
 }

@@ -84,7 +84,7 @@ export function IdeasLayout({
     ) : (
       <EmptyState
         icon={SearchXIcon}
-        title="No patterns take this little yarn."
+        title="No patterns fit this weight and yardage."
         message={isStashEntry ? 'It may still do for stripes or an edging.' : 'Try another skein.'}
       />
     );

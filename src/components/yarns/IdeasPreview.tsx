@@ -38,7 +38,7 @@ function PatternStrip({ supply }: { supply: YarnSupply }): ReactElement {
   }
   if (patterns.length === 0) {
     if (status === 'loading') return <IdeasPreviewSkeleton />;
-    return <Notice tone="neutral" message="No popular pattern takes this little yarn." />;
+    return <Notice tone="neutral" message="No popular pattern fits this weight and yardage." />;
   }
   return (
     <ScrollView

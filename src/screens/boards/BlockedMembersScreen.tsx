@@ -22,9 +22,9 @@ function unblockWithUndo(username: string): void {
 
 function renderMember(username: string): ReactElement {
   return (
-    <Card className="flex-row items-center gap-3 p-3">
+    <Card className="flex-row flex-wrap items-center gap-3 p-3">
       <Avatar name={username} size={40} />
-      <AppText variant="bodyStrong" numberOfLines={2} className="flex-1">
+      <AppText variant="bodyStrong" numberOfLines={2} className="max-w-full grow">
         {username}
       </AppText>
       <Button

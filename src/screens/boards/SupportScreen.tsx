@@ -41,7 +41,9 @@ export function SupportScreen({ navigation }: RootScreenProps<'Support'>): React
         <FormScrollView
           actions={
             <>
-              {errorMessage && <Notice tone="danger" message={errorMessage} className="w-full" />}
+              {errorMessage && (
+                <Notice tone="danger" message={errorMessage} isInBar className="w-full" />
+              )}
               <Button
                 label="Send message"
                 isLoading={isSending}

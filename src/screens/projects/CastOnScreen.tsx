@@ -18,6 +18,7 @@ export function CastOnScreen({ route }: RootScreenProps<'CastOn'>): ReactElement
             <Notice
               tone="warning"
               message="Ravelry didn’t confirm this project, and it isn’t in your list. Retry sends it again."
+              isInBar
               className="w-full"
             />
           )}
