@@ -45,6 +45,7 @@ test('reading boards', async ({ page, signIn, ravelry, captureScreen }) => {
   await scrollUntilVisible(page, getPostMenu(page, 5), 250);
   await captureScreen('topic-markdown-more');
   await getButton(page, 'Back').click();
+  await scrollUntilVisible(page, getTopicRow(page, LOCKED_TOPIC), 250);
   await openTopic(page, LOCKED_TOPIC);
   await captureScreen('topic-locked');
 });

@@ -55,13 +55,13 @@ export async function jumpTo(page: Page, target: string): Promise<void> {
   await getButton(page, target).click();
 }
 
-/** Turns the mouse wheel over the posts until `locator` is on screen. */
+/** Turns the mouse wheel over the list until `locator` is on screen. */
 export async function scrollUntilVisible(
   page: Page,
   locator: Locator,
   deltaY: number,
 ): Promise<void> {
-  await page.mouse.move(8, 300);
+  await page.mouse.move((page.viewportSize()?.width ?? 0) / 2, 300);
   await expect(async () => {
     await page.mouse.wheel(0, deltaY);
     await expect(locator).toBeInViewport({ timeout: 150 });
