@@ -52,6 +52,11 @@ export function useProjectForm({
     defaultValues: findDraft(draftKey)?.values ?? savedValues,
     resolver: zodResolver(createProjectFormSchema(isNew ? null : (draftBase ?? savedValues))),
   });
+  // react-hook-form updates only the `formState` fields that a render has read.
+  const { isSubmitted } = form.formState;
+  // The toast's Retry works only while this form is open.
+  const hideSaveError = useRef<(() => void) | null>(null);
+  useEffect(() => () => hideSaveError.current?.(), []);
   const guard = useDiscardGuard(draftBase !== undefined, () => deleteDraft(draftKey));
 
   function getDraft(): ProjectDraft {
@@ -84,12 +89,12 @@ export function useProjectForm({
       form.setValue(name as keyof ProjectFormValues, value),
     );
     // A date has no input to focus on Save, so its error appears as soon as it is chosen.
-    void form.trigger(form.formState.isSubmitted ? undefined : 'completedAt');
+    void form.trigger(isSubmitted ? undefined : 'completedAt');
   }
 
   function showSaveError(error: Error, save: () => void): void {
     if (hasErrorCode(error, 'session_expired')) return;
-    showErrorToast(error, () => navigation.isFocused() && save());
+    hideSaveError.current = showErrorToast(error, () => navigation.isFocused() && save());
   }
 
   function discardDraft(): void {

@@ -200,3 +200,29 @@ describe('Edit', () => {
     expect(await screen.findByText('Discard changes?')).toBeVisible();
   });
 });
+
+describe('errors that no longer apply', () => {
+  it('clears the progress error when Finished sets the progress', async () => {
+    await openEdit();
+    await fillField('Progress (%)', '120');
+    await pressButton('Save');
+    await screen.findByText(/whole number/);
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Finished' }));
+
+    await waitFor(() => expect(screen.queryByText(/whole number/)).toBeNull());
+  });
+
+  it('hides the toast of a failed save once a later save has succeeded', async () => {
+    const app = await openCastOn();
+    await app.setOffline(true);
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Retry' });
+    await app.setOffline(false);
+
+    await pressButton('Save');
+    await waitForDetail();
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+});
