@@ -24,8 +24,13 @@ const ANIMATION_DURATION_MS = 180;
 const toneIcons = { info: InfoIcon, success: CircleCheckIcon, error: CircleAlertIcon };
 
 function ToastCard({ message, tone = 'info', action }: ToastOptions): ReactElement {
+  // The library reads `bottomOffset` only when a toast opens, and the screen can change after that.
+  const clearance = useToastClearanceStore((state) => state.height);
   return (
-    <View className="min-h-[52px] w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-card bg-inverse py-1 pl-4 pr-2">
+    <View
+      style={{ marginBottom: clearance }}
+      className="min-h-[52px] w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-card bg-inverse py-1 pl-4 pr-2"
+    >
       <Icon icon={toneIcons[tone]} size={20} color="on-inverse" />
       <AppText
         variant="secondary"
@@ -67,14 +72,13 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const barOffset = useHasLargeText() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
-  const clearance = useToastClearanceStore((state) => state.height);
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   return (
     <Toast
       config={toastConfig}
       type="app"
       position="bottom"
-      bottomOffset={bottom + barOffset + clearance}
+      bottomOffset={bottom + barOffset}
       animationConfig={{ type: 'timing', duration }}
     />
   );
