@@ -31,7 +31,7 @@ export function formatCalendarDate(calendarDate: string, now = new Date()): stri
 }
 
 /** Returns "just now", "5 min ago", "2 h ago", "3 d ago", or the date after one week. */
-export function formatRelativeTime(timestamp: string | number, now = new Date()): string {
+export function formatRelativeTime(timestamp: string | number, now: Date): string {
   const date = new Date(timestamp);
   const minutes = differenceInMinutes(now, date);
   if (minutes < 1) return 'just now';

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { getAuthorName, type Post } from '@/domain/boards/topics';
 import { formatRelativeTime } from '@/domain/dates';
+import { useCurrentTime } from '@/hooks/common/useCurrentTime';
 import { useIsBlocked } from '@/storage/blockedMemberStore';
 import { mergeClassNames } from '@/styles/mergeClassNames';
 
@@ -45,6 +46,7 @@ export const PostCard = memo(function PostCard({
   onParentPress,
 }: PostCardProps): ReactElement {
   const { number, parentNumber, parentAuthor } = post;
+  const now = useCurrentTime();
   const isBlocked = useIsBlocked(post.author);
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [post.id, isBlocked]);
 
@@ -76,7 +78,7 @@ export const PostCard = memo(function PostCard({
           </AppText>
           <AppText variant="caption">
             #{number}
-            {post.createdAt && ` · ${formatRelativeTime(post.createdAt)}`}
+            {post.createdAt && ` · ${formatRelativeTime(post.createdAt, now)}`}
           </AppText>
         </View>
         <IconButton

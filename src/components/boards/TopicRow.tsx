@@ -8,6 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { countUnreadPosts, describeTopicActivity, type Topic } from '@/domain/boards/topics';
+import { useCurrentTime } from '@/hooks/common/useCurrentTime';
 import { useIsBlocked } from '@/storage/blockedMemberStore';
 import { useHasReplyDraft } from '@/storage/replyDraftStore';
 import { useHasLargeText } from '@/styles/layout';
@@ -30,7 +31,12 @@ export const TopicRow = memo(function TopicRow({
   onPress,
 }: TopicRowProps): ReactElement {
   const hasDraft = useHasReplyDraft(topic.id);
-  const activity = describeTopicActivity(topic, useIsBlocked(lastPoster) ? undefined : lastPoster);
+  const now = useCurrentTime();
+  const activity = describeTopicActivity(
+    topic,
+    useIsBlocked(lastPoster) ? undefined : lastPoster,
+    now,
+  );
   const unreadLabel = getUnreadLabel(topic);
   const hasLargeText = useHasLargeText();
   const marks = [

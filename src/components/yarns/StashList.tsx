@@ -19,8 +19,6 @@ import { updateYarnsTab } from '@/storage/yarnsTabStore';
 
 import { StashRow } from './StashRow';
 
-const UPDATE_TIME_REFRESH_MS = 60_000;
-
 function getItemId(item: StashItem): number {
   return item.id;
 }
@@ -30,7 +28,7 @@ function renderItem(item: StashItem): ReactElement {
 }
 
 function UpdateTime({ updatedAt }: { updatedAt: number }): ReactElement {
-  const now = useCurrentTime(UPDATE_TIME_REFRESH_MS);
+  const now = useCurrentTime();
   return (
     <AppText variant="caption">{`Last updated: ${formatRelativeTime(updatedAt, now)}`}</AppText>
   );

@@ -34,11 +34,15 @@ export function getPostUrl(topic: Topic, postNumber: number): string {
 }
 
 /** Returns, for example, "42 replies · 5 min ago · heelturner". */
-export function describeTopicActivity(topic: Topic, lastPoster: string | undefined): string {
+export function describeTopicActivity(
+  topic: Topic,
+  lastPoster: string | undefined,
+  now: Date,
+): string {
   const replyCount = Math.max(0, topic.postCount - 1);
   return [
     replyCount === 0 ? 'No replies' : formatCount(replyCount, 'reply', 'replies'),
-    topic.lastPostAt && formatRelativeTime(topic.lastPostAt),
+    topic.lastPostAt && formatRelativeTime(topic.lastPostAt, now),
     lastPoster,
   ]
     .filter(Boolean)

@@ -6,7 +6,7 @@ import { useConnectionStore } from '@/api/connection';
 import { listNewestThumbUrls } from '@/domain/stashList';
 import { useIsTabUnvisited } from '@/hooks/common/useIsTabUnvisited';
 
-/** About 15 MB of 500 px thumbnails. */
+/** Bounds the download for a large stash. A thumbnail is 320 px. */
 const MAX_PREFETCHED_PHOTO_COUNT = 300;
 
 /** Requests one image at a time, so that the images on screen are not delayed. */
