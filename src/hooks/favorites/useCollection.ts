@@ -4,9 +4,13 @@ import { useDebounce } from 'use-debounce';
 
 import type { Bundle, Favorite } from '@/domain/favorites/model';
 import { sortFavorites } from '@/domain/favorites/search';
+import { memoizeByIdentity } from '@/domain/memoize';
 import { useFavoritesStore } from '@/storage/favoritesStore';
 
 const HIDDEN_UPDATE_DELAY_MS = 1000;
+
+/** All screens share one result, so opening a bundle does not sort every favorite again. */
+const getSortedFavorites = memoizeByIdentity(sortFavorites);
 
 /**
  * Returns the favorites, newest first, and the bundles. A hidden screen receives changes after a
@@ -18,5 +22,5 @@ export function useCollection(): { favorites: Favorite[]; bundles: Bundle[] } {
   const [delayed] = useDebounce(current, isFocused ? 0 : HIDDEN_UPDATE_DELAY_MS);
   const deferred = useDeferredValue(delayed);
   const { favorites, bundles } = isFocused ? current : deferred;
-  return { favorites: sortFavorites(favorites), bundles };
+  return { favorites: getSortedFavorites(favorites), bundles };
 }

@@ -2,6 +2,7 @@ import HeartOffIcon from 'lucide-react-native/icons/heart-off';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/common/AfterFirstFrame';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -40,8 +41,10 @@ function Editor({ favorite }: { favorite: Favorite }): ReactElement {
           multiline
           inputClassName="min-h-24"
         />
-        <TagEditor form={form} />
-        <BundleChoices form={form} />
+        <AfterFirstFrame>
+          <TagEditor form={form} />
+          <BundleChoices form={form} />
+        </AfterFirstFrame>
       </FormScrollView>
       <ConfirmDialog {...guard.dialogProps} />
     </Screen>

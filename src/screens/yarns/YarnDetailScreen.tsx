@@ -13,6 +13,7 @@ import { IdeasActionBar } from '@/components/yarns/IdeasActionBar';
 import { YarnAboutSection } from '@/components/yarns/YarnAboutSection';
 import { YarnIdeasSection } from '@/components/yarns/YarnIdeasSection';
 import { YarnOverview } from '@/components/yarns/YarnOverview';
+import { YarnStashSection } from '@/components/yarns/YarnStashSection';
 import { MIN_SKEIN_COUNT } from '@/domain/yarns';
 import { useDetailPhotos } from '@/hooks/common/useDetailPhotos';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
@@ -60,6 +61,7 @@ export function YarnDetailScreen({
         >
           <YarnOverview yarn={yarn} detail={detail} />
           <AfterFirstFrame>
+            <YarnStashSection yarnId={yarnId} />
             <YarnIdeasSection yarn={yarn} skeinCount={skeinCount} onChange={setSkeinCount} />
             {detail ? <YarnAboutSection detail={detail} /> : <RecordFallback query={query} />}
           </AfterFirstFrame>
