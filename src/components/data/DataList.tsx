@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
@@ -22,7 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getLoadStatus, isPagedQuery, type QueryState } from '@/api/queryState';
 import type { SkeletonShape } from '@/components/common/Skeleton';
 import { removeDuplicates } from '@/domain/collections';
-import { useIdleStep } from '@/hooks/common/useIdleStep';
+import { useDrawDistance } from '@/hooks/common/useDrawDistance';
 import { useListScrollReset } from '@/hooks/common/useListScrollReset';
 import { useNextPage } from '@/hooks/common/useNextPage';
 import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
@@ -36,11 +35,8 @@ import { QueryFallback } from './QueryFallback';
 const CELL_PADDING = CARD_GAP / 2;
 const PREFETCH_DISTANCE_IN_SCREENS = 2;
 
-/** The first frame has only the visible rows. The buffer around them grows a row per idle period. */
-const DRAW_DISTANCE_STEP = 50;
-const DRAW_DISTANCE_STEP_COUNT = 5;
-
-type ManagedProps = 'data' | 'renderItem' | 'keyExtractor' | 'onEndReached' | 'refreshControl';
+type ManagedProps =
+  'data' | 'renderItem' | 'keyExtractor' | 'onEndReached' | 'onScroll' | 'refreshControl';
 
 interface DataListProps<Item> extends Omit<FlashListProps<Item>, ManagedProps> {
   /** A `useQuery` or `useInfiniteQuery` result. Omit it for a list of local data. */
@@ -113,8 +109,7 @@ export function DataList<Item>({
   const status = query ? getLoadStatus(query) : 'ready';
   // Placeholder rows remain while their replacement loads, but not once it has failed.
   const hasRows = rows.length > 0 && (status === 'ready' || status === 'loading');
-  const needsBuffer = useIsFocused() && hasRows;
-  const drawDistance = useIdleStep(needsBuffer ? DRAW_DISTANCE_STEP_COUNT : 0) * DRAW_DISTANCE_STEP;
+  const drawDistanceProps = useDrawDistance(hasRows);
 
   if (!hasRows) {
     const placeholder =
@@ -144,7 +139,7 @@ export function DataList<Item>({
       onLoad={handleLoad}
       data={rows}
       numColumns={numColumns}
-      drawDistance={drawDistance}
+      {...drawDistanceProps}
       keyExtractor={(item) => String(getKey(item))}
       renderItem={renderCell}
       CellRendererComponent={ListCell}
